@@ -10,7 +10,16 @@ export const STORAGE_KINDS = ['fridge', 'freezer', 'pantry'] as const;
 export const INGREDIENT_STATUSES = ['active', 'usedUp', 'deleted'] as const;
 export const OUTSIDE_MEAL_KINDS = ['out', 'delivery'] as const;
 export const MEAL_KINDS = ['home', ...OUTSIDE_MEAL_KINDS] as const;
+/** Each table follows the tables that it refers to. */
+export const TABLE_NAMES = [
+  'purchases',
+  'purchaseLines',
+  'ingredients',
+  'meals',
+  'mealLines',
+] as const;
 
+export type TableName = (typeof TABLE_NAMES)[number];
 export type PurchaseSource = (typeof PURCHASE_SOURCES)[number];
 export type StorageKind = (typeof STORAGE_KINDS)[number];
 export type IngredientStatus = (typeof INGREDIENT_STATUSES)[number];
