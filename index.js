@@ -1,9 +1,16 @@
-/**
- * @format
- */
-
+import notifee from '@notifee/react-native';
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name as appName } from './app.json';
+import { createNativeAdapters } from './src/native/createNativeAdapters';
 
-AppRegistry.registerComponent(appName, () => App);
+const adapters = createNativeAdapters();
+
+function Root() {
+  return <App adapters={adapters} />;
+}
+
+// Notifee requires a handler. A reminder needs no background work.
+notifee.onBackgroundEvent(async () => {});
+
+AppRegistry.registerComponent(appName, () => Root);
