@@ -23,3 +23,39 @@ export function calculateWeightedMedian<Element>(
   }
   return 0;
 }
+
+/** Some tills round the total down to a multiple of this amount. */
+export const ROUNDING_UNIT = 10;
+
+export function matchesTotal(sum: number, total: number): boolean {
+  return sum === total || sum - (sum % ROUNDING_UNIT) === total;
+}
+
+/**
+ * Splits `total` in proportion to `weights` by largest remainder. Earlier
+ * indexes win ties. `total` is capped at the sum of `weights`.
+ */
+export function allocateProRata(
+  total: number,
+  weights: readonly number[],
+): number[] {
+  const weightSum = sumBy(weights, weight => weight);
+  if (total >= weightSum) {
+    return [...weights];
+  }
+  const shares = weights.map(weight =>
+    Math.floor((total * weight) / weightSum),
+  );
+  weights
+    .map((weight, index) => ({
+      index,
+      remainder: (total * weight) % weightSum,
+    }))
+    .sort(
+      (left, right) =>
+        right.remainder - left.remainder || left.index - right.index,
+    )
+    .slice(0, total - sumBy(shares, share => share))
+    .forEach(({ index }) => shares[index]++);
+  return shares;
+}

@@ -1,0 +1,54 @@
+import type { Line } from './entries';
+import {
+  LINE_PRICE_APPS,
+  ORDER_SCREEN,
+  UNIT_PRICE_APPS,
+} from './keywords/orderKeywords';
+import type { PriceBasis } from './order/readOrderPage';
+import { classifyLabel } from './readSummaryRow';
+
+/** `3,650원`, alone or with a second price, a percentage or a quantity. */
+const BARE_PRICE = /^[^가-힣a-z]*\d ?원(?:[^가-힣]|[원개])*$/i;
+const TABLE_ROW =
+  / \d{1,2} -?\d{1,3}[,.]?\d{3}\W*$|\d{3}원? \d{1,2} [\d,.]{3,} ?원$|[,.]\d{3} [\d,.]{5,}\W*$/;
+const TILL_ROW = /[가-힣a-z].* \d{1,3}[,.]\d{3}$/i;
+
+/**
+ * True when prices carry `원` and are either alone on their line or surrounded
+ * by an order screen's wording. `compactText` is all text without spaces.
+ */
+export function isOrderLayout(
+  lines: readonly Line[],
+  compactText: string,
+): boolean {
+  const countItemLines = (pattern: RegExp): number =>
+    lines.filter(
+      ({ text }) =>
+        pattern.test(text) &&
+        classifyLabel(text.replace(/원/g, '')) === 'unknown',
+    ).length;
+  const hasOrderWording = ORDER_SCREEN.test(compactText);
+  const priceCount = countItemLines(
+    hasOrderWording ? /\d\d ?원|₩/ : BARE_PRICE,
+  );
+  return (
+    priceCount > 0 &&
+    priceCount > Math.max(countItemLines(TABLE_ROW), countItemLines(TILL_ROW))
+  );
+}
+
+export function detectPriceBasis(
+  lines: readonly Line[],
+  compactText: string,
+): PriceBasis {
+  if (UNIT_PRICE_APPS.test(compactText)) {
+    return 'unit';
+  }
+  if (LINE_PRICE_APPS.test(compactText)) {
+    return 'line';
+  }
+  // Coupang's price row, on a capture without its badges and buttons.
+  return lines.some(({ text }) => /\d 원 ?· ?\d+ ?개/.test(text))
+    ? 'unit'
+    : 'unknown';
+}

@@ -1,0 +1,51 @@
+// Unless noted, patterns are matched against a line without spaces.
+import { createPattern } from './createPattern';
+
+/** Text that identifies an order screen. */
+export const ORDER_SCREEN = createPattern(`
+  주문(?:내역|상세|상품|목록|정보|완료|번호|일) 배[송달](?:완료|중|조회|정보|비|팁|준비)
+  (?:샛별|새벽|쓱|매직|당일)배송 로켓 장바구니 바로구매 구매확정 결제정보
+`);
+
+/** The status of the items below it. */
+export const ACTIVE_STATUS = createPattern(`
+  배[송달](?:완료|중|준비|예정|시작) 상품준비 (?:주문|결제|픽업)완료 구매확정 도착
+`);
+
+/** Headings, badges, buttons and notices, which separate items. */
+export const SCREEN_CONTROLS = createPattern(String.raw`
+  주문(?:내역|상세|상품|목록|정보|번호|일|관리|취소|한|자|메뉴) 결제(?:정보|수단|방법|일|내역)
+  배[송달](?:조회|정보|지|현황|요청|상품|주소|메모) ^\W*[가-힣a-z]{0,6}배송\W*(?:\d+[건개]?\W*)?$
+  ^\W*로켓[가-힣]{0,4}\W*$ 장바구니 바로구매 재구매 재주문 담기 접기 펼치기 더보기 상세보기
+  리뷰 후기 문의 반품 교환 영수증 검색 (?:전체|선택)(?:선택|삭제) 옵션변경 판매자 받는분
+  받는사람 연락처 적립 이상(?:구매|주문) [어아해려세에예]요\W*$ 니다\W*$ [하보받]기\W*$
+  \d{4}[./-]\d{1,2}[./-]\d \d:\d\d ^상품정보$ ^총?\d+건$
+`);
+
+/** Matched with spaces. A sold-out mark can also describe today's stock. */
+export const SOLD_OUT =
+  /[[(]?(?:일시 ?)?(?:품절|결품)(?! ?(?:임박|대란|시))(?: ?취소)?[\])]?/;
+
+/** Matched with spaces. */
+export const CANCELLED_STATUS =
+  /[[(]?(?:(?:주문|부분|결제)? ?(?:취소|반품|환불) ?(?:완료|됨)|미배송|미출고)[\])]?|[[(]취소[\])]|^취소$/;
+
+/** Matched with spaces and removed: overlays, buttons and notes beside an item. */
+export const INLINE_DECOYS =
+  /판매가(?= |$):?|끝났어요|장바구니 ?담기$|\(?\d+ ?(?:k?g|ml|l|개|구|매|입) ?당 ?[\d,]+ ?원\)?|\(?개당 ?[\d,]+ ?원\)?|(?:최대 ?)?[\d,]+ ?원 ?적립|\(\+\)/gi;
+
+/** Matched with spaces and removed: words that label an item's price. */
+export const PRICE_LABELS =
+  /(?:^| )(?:수량|가격|금액|정가|정상가|(?:쿠폰|즉시)? ?(?:할인|적용)가|구매가|회원가)(?=[ :\d]|$)/g;
+
+/** Matched with spaces: a storage badge before a name. */
+export const STORAGE_BADGE = /^(?:냉장|냉동|상온|실온)(?: |$)/;
+
+/** Matched with spaces: the start of an option row under a name. */
+export const OPTION_PREFIX = /^(?:[•·└-]|\[?(?:옵션|선택)\]? ?[:\d ])/;
+
+/** Apps that print the price of one unit, and a status above each shipment. */
+export const UNIT_PRICE_APPS = /로켓|쿠팡|coupang|주문관리/i;
+
+/** Apps that print the price of the whole line. */
+export const LINE_PRICE_APPS = /샛별|컬리|kurly|다시담기|배민|b마트|배달정보/i;

@@ -1,0 +1,94 @@
+// Every pattern here is matched against a label's letters, in lower case.
+import type { SummaryRole } from '../entries';
+import { createPattern, joinKeywords } from './createPattern';
+
+/**
+ * A label that consists only of these words is not a product name.
+ * A word precedes its own prefixes.
+ */
+export const SUMMARY_WORDS = new RegExp(
+  joinKeywords(`
+    합계 소계 총계 총액 금액 가액 가격 결제 결재 대상 예정 최종 판매 구매 구입 매출
+    주문 거래 청구 승인 영수 정상 상품권 상품 물품 품목 수량 건수 과세 면세 비과세
+    부가가치세 부가세 세액 공급 포함 받을 받은 받으실 내실 내신 하실 거스름 잔돈 잔액
+    신용 체크 카드 현금 지불 입금 간편 페이 머니 캐시 일시불 삼성 카카오 네이버 쿠팡
+    컬리 포인트 적립금 적립 예치금 사용 할인 에누리 쿠폰 행사 즉시 자사 제휴 회원
+    멤버십 절사 단수 끝전 환불 취소 완료 전체 내역 총 합 계 액 금 돈 실 수 원
+    subtotal sub total grand amount balance due paid payment net sales order
+    items item vat taxable tax exempt included incl cash credit debit card visa
+    change discounts discount coupon savings points point voucher gift qty ic
+    krw won w
+  `),
+  'g',
+);
+
+/** A label that contains one of these is not a product name. */
+export const SUMMARY_PHRASES = createPattern(`
+  합계$ ^합계 소계$ 총액 금액 물품가 부가세 공급가 구매액 [과면]세물품 거스름
+  신용카드 체크카드 카드결제 일시불 결제$ 페이$ pay$ 머니$ 상품권$ 포인트$
+  포인트사용 적립금 할인$ 할인액 에누리 쿠폰$ 절사 ^dc$ cpn irc$ discount
+  ^[합함힙할한핟][계게겨]$ ^[일할활힐][인민]$
+`);
+
+/** Labels that are also recognized with a few misread letters. */
+export const COMMON_LABELS = `
+  총합계 합계금액 판매합계 매출합계 총구매액 구매금액 상품금액 주문금액 결제금액
+  총결제금액 결제대상금액 받을금액 받은금액 내실금액 청구금액 부가세 과세물품
+  면세물품 과세물품가액 면세물품가액 부가세과세물품가액 부가세면세물품가액 과세합계
+  면세합계 신용카드 신용카드지불 신용액 카드결제 거스름돈 할인금액 할인총금액
+  할인합계 행사할인 쿠폰할인 카드할인 할인쿠폰 에누리 총품목수량
+`
+  .trim()
+  .split(/\s+/);
+
+/** The first match gives a summary label its role. */
+export const ROLE_PATTERNS: readonly (readonly [SummaryRole, RegExp])[] = [
+  ['other', /적립(?!금)|적립금액|잔[액여돈]|거스름|change|보유|가용|누적|가능/],
+  [
+    'other',
+    /(?:받은|현재|금회|발생)포인트|(?:수량|건수|품목수?|상품수)(?:[합소]계)?$|qty/,
+  ],
+  ['subtotal', /할인전|정상(?:금액|가)/],
+  ['paid', /할인후/],
+  [
+    'discount',
+    /할인(?!상품|품목)|에누리|쿠폰|절사|단수|끝전|^행사(?:금액)?$|^[일할활힐][인민]$/,
+  ],
+  ['discount', /discount|coupon|savings|^dc$|cpn|irc$/],
+  ['points', /포인트|적립금|예치금|상품권|캐시|point|voucher|gift/],
+  ['refund', /(?:환불|취소).*(?:액|합계)/],
+  ['subtotal', /^(?:합계|total).*(?:포함|incl)/],
+  ['paid', /^결제금액.*포함/],
+  ['taxBase', /[과면]세|공급|물품가|taxable|exempt/],
+  ['vat', /부가세|부가가치세|세액|vat|tax/],
+  [
+    'tender',
+    /카드|신용|현금|받은|내신|입금|승인|일시불|페이|머니|cash|card|credit|visa|pay$/,
+  ],
+  [
+    'paid',
+    /결[제재].*액|^(?:총|최종)?결제$|대상금액|받을|받으실|내실|청구|영수금?액|최종|grand|due|paid|payment/,
+  ],
+  ['tender', /결제$|지불/],
+  [
+    'subtotal',
+    /[합소총]계|총금?액|^[합계]$|^.[계게겨]$|(?:판매|구매|구입|매출|주문|거래|상품)총?(?:금?액|가격)|total/,
+  ],
+  ['other', /금액/],
+];
+
+/** A discount that covers the whole purchase wherever it is printed. */
+export const RECEIPT_DISCOUNT = createPattern(`
+  ^총 총금?액 합계 소계 할인계$ 전체 장바구니 주문 영수증 절사 단수 끝전 원이상 total
+`);
+
+/** A discount that covers the whole purchase unless a subtotal includes it. */
+export const PAYMENT_DISCOUNT = createPattern(`
+  카드 회원 멤버[십쉽] 통신사 제휴 임직원 card member
+`);
+
+/** A label that stores use both for one item's discount and for the sum. */
+export const GENERIC_DISCOUNT = /^할인금?액$/;
+
+export const FEE_LABEL =
+  /^(?:총|기본|추가)?(?:배송비|배송료|배달비|배달료|배달팁|포장비|(?:delivery|shipping)(?:fee)?)/;

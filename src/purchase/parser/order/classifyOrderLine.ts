@@ -1,0 +1,136 @@
+import { MAX_AMOUNT } from '../../../limits';
+import type { Line } from '../entries';
+import {
+  ACTIVE_STATUS,
+  CANCELLED_STATUS,
+  INLINE_DECOYS,
+  PRICE_LABELS,
+  SCREEN_CONTROLS,
+  SOLD_OUT,
+} from '../keywords/orderKeywords';
+import { ADDRESS } from '../keywords/receiptKeywords';
+import { FEE_LABEL } from '../keywords/summaryKeywords';
+import { classifyLabel } from '../readSummaryRow';
+import { extractLetters, removeSpaces } from '../text/compareText';
+
+/**
+ * - `price`: has a price, and perhaps a name before it.
+ * - `labelled`: a total, fee or discount.
+ * - `status`: a delivery status.
+ * - `control`: a heading, button, badge or notice.
+ * - `detail`: has no words, but perhaps a quantity or a cancellation mark.
+ */
+export type OrderLineType =
+  'price' | 'labelled' | 'status' | 'control' | 'detail' | 'text';
+
+export type Cancellation = 'cancelled' | 'soldOut';
+
+export interface OrderLine {
+  line: Line;
+  type: OrderLineType;
+  /** The line without its prices, quantity, decoys and cancellation mark. */
+  text: string;
+  prices: number[];
+  quantity: number | null;
+  cancellation: Cancellation | null;
+}
+
+/** A price that is not closed by a bracket, which marks an option row's price. */
+const PRICE =
+  /(?:^|[^\d,.(])(?:(\d{1,3}(?:[,.]\d{3})+|\d+) ?원(?![가-힣)])|₩ ?(\d[\d,]*)|(\d{1,3}(?:,\d{3})+)1?(?=$| [^원]))/g;
+const QUANTITY_AFTER_PRICE =
+  /(?:^|[^\d,.])(\d{1,3}) ?개(?!입)|^[^\d가-힣]*(\d{1,2})(?:$|[ 기])/;
+const QUANTITY_BEFORE_PRICE =
+  /(?:수량 ?:? ?(\d{1,3}) ?개?|(?:^| )[x×] ?(\d{1,2})개?|(?:^|[ /|·])(\d{1,3}) ?개|(?:^|- ?)(\d{1,2}) ?\+)[ /|·]*$/i;
+const QUANTITY_LINE =
+  /^(?:(?:주문 ?)?수량 ?:? ?(\d{1,3}) ?개?|[x×] ?(\d{1,2})|(\d{1,3}) ?개|- ?(\d{1,2}) ?\+)$/i;
+
+function getCapturedNumber(match: RegExpExecArray | null): number | null {
+  const digits = match?.slice(1).find(group => group !== undefined);
+  return digits === undefined ? null : Number(digits.replace(/\D/g, ''));
+}
+
+function splitPrices(
+  text: string,
+): Pick<OrderLine, 'text' | 'prices' | 'quantity'> & { suffix: string } {
+  const prices: number[] = [];
+  let prefix = text;
+  let suffix = '';
+  PRICE.lastIndex = 0;
+  for (let match = PRICE.exec(text); match; match = PRICE.exec(text)) {
+    const price = getCapturedNumber(match) ?? 0;
+    if (price <= MAX_AMOUNT) {
+      if (prices.length === 0) {
+        prefix = text.slice(0, match.index + match[0].search(/[\d₩]/));
+      }
+      prices.push(price);
+      suffix = text.slice(PRICE.lastIndex);
+    }
+  }
+  const pattern = prices.length > 0 ? QUANTITY_BEFORE_PRICE : QUANTITY_LINE;
+  const trailingQuantity = getCapturedNumber(QUANTITY_AFTER_PRICE.exec(suffix));
+  const quantity = trailingQuantity ?? getCapturedNumber(pattern.exec(prefix));
+  const name = trailingQuantity === null ? prefix.replace(pattern, '') : prefix;
+  return {
+    text: name
+      .replace(PRICE_LABELS, '')
+      .replace(/(?:^| )\d{1,2}% ?$/, '')
+      .trim(),
+    prices,
+    quantity: quantity || null,
+    suffix,
+  };
+}
+
+function classifyText(
+  fullText: string,
+  { text, prices, suffix }: ReturnType<typeof splitPrices>,
+): OrderLineType {
+  const letters = extractLetters(text);
+  const hasPrice = prices.length > 0;
+  if (
+    FEE_LABEL.test(letters) ||
+    classifyLabel(text) !== 'unknown' ||
+    (hasPrice && /(?:^| )-\d[\d,.]* ?원?$/.test(fullText))
+  ) {
+    return 'labelled';
+  }
+  // Buttons and a status may share the row of a price.
+  if (
+    hasPrice &&
+    letters === '' &&
+    !/^ ?(?:이상|할인|쿠폰|결제|주문|구매|더)/.test(suffix)
+  ) {
+    return 'price';
+  }
+  const compactText = removeSpaces(fullText);
+  if (ACTIVE_STATUS.test(compactText)) {
+    return 'status';
+  }
+  if (SCREEN_CONTROLS.test(compactText) || ADDRESS.test(fullText)) {
+    return 'control';
+  }
+  if (hasPrice) {
+    return letters === '' ? 'control' : 'price';
+  }
+  return letters === '' && !/\d\)/.test(text) ? 'detail' : 'text';
+}
+
+export function classifyOrderLine(line: Line): OrderLine {
+  let cancellation: Cancellation | null = null;
+  if (CANCELLED_STATUS.test(line.text)) {
+    cancellation = 'cancelled';
+  } else if (SOLD_OUT.test(line.text)) {
+    cancellation = 'soldOut';
+  }
+  const fullText = line.text
+    .replace(CANCELLED_STATUS, '')
+    .replace(SOLD_OUT, '')
+    .replace(INLINE_DECOYS, '')
+    .trim();
+  const parts = splitPrices(fullText);
+  const { text, prices, quantity } = parts;
+  const isButton = prices.length === 0 && line.text.endsWith('담기');
+  const type = isButton ? 'control' : classifyText(fullText, parts);
+  return { line, type, text, prices, quantity, cancellation };
+}

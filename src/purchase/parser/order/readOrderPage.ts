@@ -1,0 +1,184 @@
+import { MAX_AMOUNT } from '../../../limits';
+import {
+  addAlternative,
+  createEntry,
+  type Entry,
+  type Line,
+  type Page,
+} from '../entries';
+import { STORAGE_BADGE } from '../keywords/orderKeywords';
+import { removeSpaces } from '../text/compareText';
+import { classifyOrderLine, type OrderLine } from './classifyOrderLine';
+import { groupOrderLines, type ItemBlock } from './groupOrderLines';
+import { selectItemName } from './selectItemName';
+
+/** Whether an app prints the price of one unit or of the whole line. */
+export type PriceBasis = 'unit' | 'line' | 'unknown';
+
+/** `2개 (1,980원)` at the end of an option row. */
+const OPTION_PRICE = /(?:(\d)개)?\((\d{1,3}(?:,\d{3})?)원\)$/;
+
+/** Classifies the lines, joining a label with an amount on the line below. */
+function classifyLines(lines: readonly Line[]): OrderLine[] {
+  const result: OrderLine[] = [];
+  lines.map(classifyOrderLine).forEach(current => {
+    const previous = result[result.length - 1];
+    const isSplitRow =
+      previous?.type === 'labelled' &&
+      !/\d|무료/.test(previous.line.text) &&
+      current.prices.length > 0 &&
+      /^[-+]?$/.test(current.text);
+    if (!isSplitRow) {
+      result.push(current);
+    } else if (
+      result[result.length - 2]?.type === 'text' &&
+      /할인|쿠폰/.test(previous.text) &&
+      current.text === ''
+    ) {
+      // A promotion badge between a name and its price.
+      result[result.length - 1] = current;
+    } else {
+      const text = `${previous.line.text} ${current.line.text}`;
+      result[result.length - 1] = classifyOrderLine({ ...current.line, text });
+    }
+  });
+  return result;
+}
+
+function getBlockName(block: ItemBlock): string {
+  return selectItemName(block.textLines.map(line => line.text));
+}
+
+/** Chooses the charged line total among a block's prices. */
+function readPrice(block: ItemBlock, priceBasis: PriceBasis): Entry | null {
+  const { textLines, priceLines } = block;
+  const option = OPTION_PRICE.exec(
+    removeSpaces(
+      textLines
+        .slice(-3)
+        .map(line => line.text)
+        .join(''),
+    ),
+  );
+  const optionPrice = Number(option?.[2].replace(',', ''));
+  const prices = priceLines.flatMap(line => line.prices);
+  if (prices.length === 0 && !option) {
+    return null;
+  }
+  // The higher of two prices is the struck-through one.
+  const price =
+    prices.length > 0
+      ? prices.reduce((min, next) => Math.min(min, next))
+      : optionPrice;
+  const quantity = block.quantity ?? (Number(option?.[1]) || 1);
+  const entry = createEntry({
+    line: (priceLines[0] ?? textLines[textLines.length - 1]).line,
+    name: getBlockName(block),
+    amount: price,
+    quantity,
+  });
+  const product = price * quantity;
+  if (quantity === 1 || product > MAX_AMOUNT) {
+    return entry;
+  }
+  // On one row, a price of twice the other is a 50% discount.
+  const lastPrices = priceLines[priceLines.length - 1]?.prices ?? [];
+  const hasProductForm = priceLines.some(({ line }) =>
+    /원 ?[x×*] ?\d|원\W*\d+개 \d/i.test(line.text),
+  );
+  if (
+    lastPrices.includes(product) &&
+    (hasProductForm || (priceLines.length > 1 && priceBasis !== 'line'))
+  ) {
+    return { ...entry, amount: product, confidence: 'confirmed' };
+  }
+  if (priceBasis === 'unit' || hasProductForm) {
+    return addAlternative(
+      {
+        ...entry,
+        amount: product,
+        confidence: hasProductForm ? 'unchecked' : 'doubtful',
+      },
+      'priceBasis',
+      { amount: price },
+    );
+  }
+  const isLinePrice = priceBasis === 'line' || optionPrice === price;
+  return addAlternative(
+    { ...entry, confidence: isLinePrice ? 'unchecked' : 'doubtful' },
+    'priceBasis',
+    { amount: product },
+  );
+}
+
+function applyCancellation(
+  entry: Entry,
+  block: ItemBlock,
+  hasStatusPerGroup: boolean,
+): Entry {
+  const { cancellation, isMarkAmbiguous, isInCancelledGroup } = block;
+  if (cancellation || (isInCancelledGroup && hasStatusPerGroup)) {
+    const cancelledEntry: Entry = { ...entry, kind: 'cancelled' };
+    return cancellation === 'soldOut' || isMarkAmbiguous
+      ? addAlternative(cancelledEntry, 'misread', { kind: 'item' })
+      : cancelledEntry;
+  }
+  return isMarkAmbiguous || isInCancelledGroup
+    ? addAlternative({ ...entry, confidence: 'doubtful' }, 'cancellation', {
+        kind: 'cancelled',
+      })
+    : entry;
+}
+
+/** A storage word is a badge when every name has one, and else part of a name. */
+function removeStorageBadges(entries: Entry[]): Entry[] {
+  const products = entries.filter(
+    entry => entry.kind !== 'discount' && entry.name !== '',
+  );
+  return products.length > 1 &&
+    products.every(({ name }) => STORAGE_BADGE.test(name))
+    ? entries.map(entry => ({
+        ...entry,
+        name: entry.name.replace(STORAGE_BADGE, ''),
+      }))
+    : entries;
+}
+
+/** Reads one screenshot of an order or a cart. */
+export function readOrderPage(
+  lines: readonly Line[],
+  priceBasis: PriceBasis,
+): Page {
+  const { blocks, summaryRows } = groupOrderLines(classifyLines(lines));
+  const entries = blocks.flatMap(block => {
+    const entry = readPrice(block, priceBasis);
+    if (!entry) {
+      return [];
+    }
+    const discounts = block.discountRows.map(({ line, name, amount }) =>
+      addAlternative(
+        createEntry({
+          line,
+          name,
+          amount,
+          kind: 'discount',
+          confidence: 'doubtful',
+        }),
+        'includedDiscount',
+        { kind: 'noise' },
+      ),
+    );
+    return [
+      applyCancellation(entry, block, priceBasis === 'unit'),
+      ...discounts,
+    ];
+  });
+  const lastBlock = blocks[blocks.length - 1];
+  return {
+    entries: removeStorageBadges(entries),
+    summaryRows,
+    trailingName: readPrice(lastBlock, priceBasis)
+      ? ''
+      : getBlockName(lastBlock),
+  };
+}

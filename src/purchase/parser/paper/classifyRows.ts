@@ -1,0 +1,164 @@
+import type { Line, SummaryRole } from '../entries';
+import {
+  ADDRESS,
+  COLUMN_TITLES,
+  DETAIL_WORDS,
+  METADATA,
+} from '../keywords/receiptKeywords';
+import { classifyLabel, readSummaryRow } from '../readSummaryRow';
+import { extractLetters, removeSpaces } from '../text/compareText';
+import { readColumns, type Columns } from './readColumns';
+
+const MAX_SPLIT_LINE_COUNT = 3;
+
+/**
+ * - `priced`: ends in an amount, with or without a name.
+ * - `labelled`: has a summary or discount label, with or without an amount.
+ * - `text`: may be the name of the numbers below it.
+ * - `code`: a barcode, a trace number, a weight or a rule.
+ */
+export type RowType =
+  'columnHeader' | 'metadata' | 'priced' | 'labelled' | 'text' | 'code';
+
+export interface PaperRow {
+  line: Line;
+  type: RowType;
+  role: SummaryRole;
+  columns: Columns | null;
+}
+
+type UnclassifiedRow = Pick<PaperRow, 'line' | 'columns'>;
+
+/** False for codes, weights and marks. */
+export function containsName(text: string): boolean {
+  const remainder = text
+    .replace(/[A-Za-z]{0,3}\d{6,}/g, '')
+    .replace(DETAIL_WORDS, '');
+  return /[가-힣\u4e00-\u9fff]|[a-z][a-z&'.-]*[a-z]/i.test(remainder);
+}
+
+export function hasConfirmedProduct({ columns }: UnclassifiedRow): boolean {
+  return columns?.confidence === 'confirmed' && columns.columnCount >= 3;
+}
+
+export function isMetadata(text: string): boolean {
+  return METADATA.test(removeSpaces(text)) || ADDRESS.test(text);
+}
+
+export function isColumnHeader(text: string): boolean {
+  if (/\d{3}/.test(text)) {
+    return false;
+  }
+  const letters = extractLetters(text);
+  const titles = letters.match(COLUMN_TITLES) ?? [];
+  return (
+    titles.length >= 2 &&
+    titles.join('').length * 2 >= letters.length &&
+    /품명|단가|수량금액|qty|price/.test(letters) &&
+    !/합계|총/.test(letters)
+  );
+}
+
+/** Distinguishes a nameless row of prices from a row of code digits. */
+function containsPrice({
+  columnCount,
+  amountToken,
+  amount,
+  label,
+}: Columns): boolean {
+  if (amountToken.format === 'grouped' || amountToken.isNegative) {
+    return true;
+  }
+  const isRoundAmount = amount > 0 && amount < 100_000 && amount % 10 === 0;
+  return isRoundAmount && (columnCount > 1 || !/(?:^|\D)\d{5}$/.test(label));
+}
+
+function classifyRow(row: UnclassifiedRow): PaperRow {
+  const { line, columns } = row;
+  const createRow = (
+    type: RowType,
+    role: SummaryRole = 'unknown',
+  ): PaperRow => ({
+    line,
+    columns,
+    type,
+    role,
+  });
+  if (hasConfirmedProduct(row)) {
+    return createRow('priced');
+  }
+  if (isColumnHeader(line.text)) {
+    return createRow('columnHeader');
+  }
+  const role = classifyLabel(readSummaryRow(line)?.name || line.text);
+  if (role !== 'unknown') {
+    return createRow('labelled', role);
+  }
+  const isAmountCertain =
+    columns?.amountToken.format === 'grouped' && columns.columnCount > 1;
+  const isNegative =
+    columns?.amountToken.isNegative && /[^\d ] -/.test(line.text);
+  if (!isAmountCertain && !isNegative && isMetadata(line.text)) {
+    return createRow('metadata');
+  }
+  if (!containsName(columns?.label ?? line.text)) {
+    return createRow(columns && containsPrice(columns) ? 'priced' : 'code');
+  }
+  const hasAmount =
+    columns &&
+    (columns.amount >= 10 || (columns.amount === 0 && columns.columnCount > 1));
+  return createRow(hasAmount ? 'priced' : 'text');
+}
+
+function readRow(line: Line, hasUnitPrices = false): UnclassifiedRow {
+  return { line, columns: readColumns(line.text, hasUnitPrices) };
+}
+
+/** Returns `rows[index]` joined with the number-only rows that complete it. */
+function joinSplitRow(
+  rows: readonly UnclassifiedRow[],
+  index: number,
+): { row: UnclassifiedRow; rowCount: number } {
+  const first = rows[index];
+  let { text } = first.line;
+  const nextRows = hasConfirmedProduct(first)
+    ? []
+    : rows.slice(index + 1, index + MAX_SPLIT_LINE_COUNT);
+  for (let offset = 0; offset < nextRows.length; offset++) {
+    const next = nextRows[offset];
+    if (!/^[-\d,. *#₩원]+$/.test(next.line.text) || hasConfirmedProduct(next)) {
+      break;
+    }
+    text += ` ${next.line.text}`;
+    const row = readRow({ ...first.line, text });
+    const isComplete = first.columns
+      ? hasConfirmedProduct(row)
+      : next.columns?.label === '' && classifyLabel(text) !== 'unknown';
+    if (isComplete) {
+      return { row, rowCount: offset + 2 };
+    }
+  }
+  return { row: first, rowCount: 1 };
+}
+
+export function classifyRows(lines: readonly Line[]): PaperRow[] {
+  const splitRows = lines.map(line => readRow(line));
+  const rows: PaperRow[] = [];
+  for (let index = 0; index < splitRows.length;) {
+    const { row, rowCount } = joinSplitRow(splitRows, index);
+    rows.push(classifyRow(row));
+    index += rowCount;
+  }
+  const tableRows = rows.filter(
+    row => row.type === 'priced' && row.columns?.columnCount !== 1,
+  );
+  const uncheckedRows = tableRows.filter(
+    row => row.columns?.confidence === 'unchecked',
+  );
+  const hasUnitPrices = uncheckedRows.length * 2 < tableRows.length;
+  return rows.map(row =>
+    hasUnitPrices && row.type === 'priced' && !hasConfirmedProduct(row)
+      ? { ...row, ...readRow(row.line, true) }
+      : row,
+  );
+}

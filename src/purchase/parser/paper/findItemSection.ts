@@ -1,0 +1,132 @@
+import {
+  GENERIC_DISCOUNT,
+  PAYMENT_DISCOUNT,
+  RECEIPT_DISCOUNT,
+} from '../keywords/summaryKeywords';
+import { normalizeLabel } from '../readSummaryRow';
+import { hasConfirmedProduct, type PaperRow } from './classifyRows';
+
+export interface ItemSection {
+  startIndex: number;
+  /** Exclusive. The totals block starts here. */
+  endIndex: number;
+}
+
+function isTableRow({ type, columns }: PaperRow): boolean {
+  return (
+    type === 'priced' &&
+    columns !== null &&
+    columns.columnCount > 1 &&
+    (columns.amountToken.format === 'grouped' ||
+      columns.confidence === 'confirmed')
+  );
+}
+
+export function isDiscountRow({ type, role, columns }: PaperRow): boolean {
+  const isNegative = columns?.amountToken.isNegative ?? false;
+  const canBeDiscount =
+    type === 'priced' ||
+    role === 'points' ||
+    role === 'tender' ||
+    role === 'other';
+  return role === 'discount' || (isNegative && canBeDiscount);
+}
+
+function isTotalsRow(row: PaperRow): boolean {
+  return (
+    row.type === 'labelled' &&
+    !isDiscountRow(row) &&
+    // A lone tax mark is not a row of the totals block.
+    (row.role !== 'taxBase' || row.line.text.length > 4)
+  );
+}
+
+/** Returns the first and last row that certainly belong to the item table. */
+function findAnchorIndexes(rows: readonly PaperRow[]): [number, number] {
+  let firstIndex = rows.findIndex(isTableRow);
+  if (firstIndex === -1) {
+    firstIndex = rows.findIndex(
+      row =>
+        row.columns !== null &&
+        (isTotalsRow(row) ||
+          (row.type === 'priced' &&
+            row.columns.amountToken.format === 'grouped')),
+    );
+  }
+  if (firstIndex === -1) {
+    firstIndex = Math.max(
+      0,
+      rows.findIndex(row => row.type === 'priced'),
+    );
+  }
+  // Confirmed rows continue the table after an intermediate subtotal.
+  const lastIndex = rows.map(hasConfirmedProduct).lastIndexOf(true);
+  return [firstIndex, Math.max(firstIndex, lastIndex)];
+}
+
+function findStartIndex(
+  rows: readonly PaperRow[],
+  anchorIndex: number,
+): number {
+  const headerRows = rows.slice(0, anchorIndex);
+  const types = headerRows.map(row =>
+    isTotalsRow(row) ? 'metadata' : row.type,
+  );
+  const headerIndex = types.lastIndexOf('columnHeader');
+  return (headerIndex === -1 ? types.lastIndexOf('metadata') : headerIndex) + 1;
+}
+
+/** Decides whether a discount row below the last item belongs to the totals. */
+function createSummaryDiscountTest(
+  itemRows: readonly PaperRow[],
+  totalsRows: readonly PaperRow[],
+): (row: PaperRow) => boolean {
+  const hasSubtotal = totalsRows.some(row => row.role === 'subtotal');
+  const isGenericLabelPerItem = itemRows.some(
+    row =>
+      row.role === 'discount' &&
+      GENERIC_DISCOUNT.test(normalizeLabel(row.line.text)),
+  );
+  return ({ line }) => {
+    const label = normalizeLabel(line.text);
+    if (GENERIC_DISCOUNT.test(label)) {
+      const hasLegendMark = line.text.startsWith('(');
+      return !isGenericLabelPerItem && (totalsRows.length > 0 || hasLegendMark);
+    }
+    return (
+      RECEIPT_DISCOUNT.test(label) ||
+      (PAYMENT_DISCOUNT.test(label) &&
+        !hasSubtotal &&
+        totalsRows[0]?.role === 'paid')
+    );
+  };
+}
+
+/** Locates the rows between the header and the totals. Either may be cropped. */
+export function findItemSection(rows: readonly PaperRow[]): ItemSection {
+  const [firstAnchorIndex, lastAnchorIndex] = findAnchorIndexes(rows);
+  const startIndex = findStartIndex(rows, firstAnchorIndex);
+  let totalsIndex = lastAnchorIndex;
+  while (totalsIndex < rows.length && !isTotalsRow(rows[totalsIndex])) {
+    totalsIndex++;
+  }
+  let discountIndex = totalsIndex;
+  while (
+    discountIndex > startIndex &&
+    (isDiscountRow(rows[discountIndex - 1]) ||
+      rows[discountIndex - 1].type !== 'priced')
+  ) {
+    discountIndex--;
+  }
+  const isSummaryDiscount = createSummaryDiscountTest(
+    rows.slice(startIndex, discountIndex),
+    rows.slice(totalsIndex),
+  );
+  const offset = rows
+    .slice(discountIndex, totalsIndex)
+    .findIndex(row => isDiscountRow(row) && isSummaryDiscount(row));
+  return {
+    startIndex,
+    endIndex: offset === -1 ? totalsIndex : discountIndex + offset,
+  };
+}

@@ -1,0 +1,124 @@
+import { createEntry, type Entry, type Page } from '../entries';
+import { GIFT_SUFFIX, VOID_WORDS } from '../keywords/receiptKeywords';
+import { extractLetters } from '../text/compareText';
+import { containsName, type PaperRow } from './classifyRows';
+import { createRowEntry, type RowContext } from './createRowEntry';
+import { isDiscountRow } from './findItemSection';
+import type { Columns } from './readColumns';
+
+const ROW_NUMBER = /(?:^| )0\d{1,2}(?![\d,])/;
+const MAX_STRAY_LETTER_COUNT = 4;
+
+function createRowContext(rows: readonly PaperRow[]): RowContext {
+  const itemColumns = rows.flatMap(row =>
+    row.type === 'priced' && row.columns && !isDiscountRow(row)
+      ? [row.columns]
+      : [],
+  );
+  const isTypical = (predicate: (columns: Columns) => boolean): boolean =>
+    itemColumns.filter(predicate).length * 2 > itemColumns.length;
+  return {
+    isTable: isTypical(columns => columns.columnCount > 1),
+    hasGroupedAmounts: isTypical(
+      columns => columns.amountToken.format === 'grouped',
+    ),
+  };
+}
+
+/** True when `row` holds the numbers of a name that is printed above it. */
+function isNumbersRow(row: PaperRow | undefined, name: string): boolean {
+  if (row?.type !== 'priced' || !row.columns) {
+    return false;
+  }
+  const { label, amountToken } = row.columns;
+  if (!containsName(label)) {
+    return true;
+  }
+  return (
+    name !== '' &&
+    !amountToken.isNegative &&
+    !ROW_NUMBER.test(label) &&
+    extractLetters(label).length <= MAX_STRAY_LETTER_COUNT &&
+    (ROW_NUMBER.test(name) || /\d{8}[^가-힣]*$/.test(label))
+  );
+}
+
+/** True when the number that ends `row` is part of a name, as in `굴소스 255`. */
+function endsInNameDigits(row: PaperRow, next: PaperRow | undefined): boolean {
+  const { columns, line } = row;
+  if (
+    !columns ||
+    !next?.columns ||
+    columns.amountToken.isNegative ||
+    (columns.confidence === 'confirmed' && columns.columnCount > 2) ||
+    !containsName(columns.label) ||
+    !isNumbersRow(next, line.text) ||
+    next.columns.amountToken.isNegative
+  ) {
+    return false;
+  }
+  return columns.amountToken.format === 'plain'
+    ? columns.columnCount === 1 || next.columns.columnCount > 1
+    : columns.columnCount === 1 && next.columns.columnCount > 1;
+}
+
+/** Reads `name quantity 증정`, a free item. */
+function readGift({ line }: PaperRow): Entry | null {
+  const match = GIFT_SUFFIX.test(line.text)
+    ? /^(.+?)(?: \d{1,3},\d{3})? ([1-9]\d?)$/.exec(
+        line.text.replace(GIFT_SUFFIX, ''),
+      )
+    : null;
+  return (
+    match &&
+    createEntry({ line, name: match[1], amount: 0, quantity: Number(match[2]) })
+  );
+}
+
+/** Returns the pending name after the text row `text`. */
+function appendNameRow(pendingName: string, text: string): string {
+  const name = text.replace(GIFT_SUFFIX, '');
+  const isContinuation =
+    ROW_NUMBER.test(pendingName) &&
+    !/^\W*\d\d/.test(name) &&
+    !ROW_NUMBER.test(name);
+  return isContinuation ? `${pendingName} ${name}` : name;
+}
+
+/** Pairs the names of the item section with their numbers. */
+export function readItemRows(
+  sectionRows: readonly PaperRow[],
+): Omit<Page, 'summaryRows'> {
+  const rows = sectionRows.filter(
+    row => row.type === 'priced' || row.type === 'text' || isDiscountRow(row),
+  );
+  const context = createRowContext(rows);
+  const entries: Entry[] = [];
+  let pendingName = '';
+  let voidHeading = '';
+  rows.forEach((row, index) => {
+    const { line, columns } = row;
+    const next = rows[index + 1];
+    if (columns && row.type !== 'text' && !endsInNameDigits(row, next)) {
+      const name = isNumbersRow(row, pendingName) ? pendingName : columns.label;
+      const prefix = columns.amountToken.isNegative ? voidHeading : '';
+      entries.push(createRowEntry(line, prefix + name, columns, context));
+      pendingName = '';
+      voidHeading = '';
+      return;
+    }
+    const gift = isNumbersRow(next, '') ? null : readGift(row);
+    const voidWord = VOID_WORDS.exec(line.text)?.[0];
+    if (gift) {
+      entries.push(
+        containsName(gift.name) ? gift : { ...gift, name: pendingName },
+      );
+      pendingName = '';
+    } else if (voidWord && !containsName(line.text.replace(voidWord, ''))) {
+      voidHeading = voidWord;
+    } else {
+      pendingName = appendNameRow(pendingName, line.text);
+    }
+  });
+  return { entries, trailingName: pendingName };
+}

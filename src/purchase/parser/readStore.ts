@@ -1,0 +1,87 @@
+import { compareLines, type Bill, type Line } from './entries';
+import {
+  CHAIN_NAMES,
+  HEADER_TITLES,
+  ORDER_APPS,
+  SHOP_SUFFIX,
+  STORE_LABEL,
+} from './keywords/storeKeywords';
+import { isColumnHeader, isMetadata } from './paper/classifyRows';
+import { extractLetters, removeSpaces } from './text/compareText';
+import { trimName } from './text/trimName';
+
+const MAX_HEADER_LINE_COUNT = 12;
+const MAX_STORE_LENGTH = 30;
+
+/** Removes the company form, and the phone or business number after a name. */
+function cleanStoreName(text: string): string {
+  const name = text
+    .replace(
+      /(?:[(#[]? ?\d{2,4}[-) ]+\d{2}|#\d|\btel\b|전화|대표|사업자|www\.).*/i,
+      '',
+    )
+    .replace(/^.*\( ?주 ?\)(?=.{3})|\(? ?주 ?\)|주식회사|["[\]]/g, '');
+  return trimName(name.replace(/_/g, ' ').trim());
+}
+
+function scoreStoreName(name: string, index: number): number {
+  const compactName = removeSpaces(name);
+  const letterCount = extractLetters(name).length;
+  if (
+    letterCount < 2 ||
+    name.length > MAX_STORE_LENGTH ||
+    HEADER_TITLES.test(compactName) ||
+    isMetadata(name)
+  ) {
+    return 0;
+  }
+  const isPlainFirstLine =
+    index < 2 && letterCount === compactName.length && /\S{2}/.test(name);
+  return (
+    4 * Number(CHAIN_NAMES.test(compactName)) +
+      2 * Number(SHOP_SUFFIX.test(name)) +
+      2 * Number(name.endsWith('점')) || Number(isPlainFirstLine)
+  );
+}
+
+/** Returns the lines above the item table, or none when the header is cropped. */
+function selectHeaderLines(
+  lines: readonly Line[],
+  { entries, summaryRows }: Bill,
+): Line[] {
+  const firstRow =
+    entries.find(entry => entry.kind !== 'noise') ?? summaryRows[0];
+  const headerLines = lines.slice(0, MAX_HEADER_LINE_COUNT);
+  const endIndex = headerLines.findIndex(
+    line =>
+      isColumnHeader(line.text) ||
+      (firstRow !== undefined &&
+        (compareLines(line, firstRow.line) >= 0 ||
+          (firstRow.name.length > 1 && line.text.endsWith(firstRow.name)))),
+  );
+  return endIndex === -1 ? headerLines : headerLines.slice(0, endIndex);
+}
+
+/** Returns a labelled store name, or else the header line most like one. */
+export function readReceiptStore(
+  lines: readonly Line[],
+  bill: Bill,
+): string | null {
+  for (const { text } of lines) {
+    const name = cleanStoreName(STORE_LABEL.exec(text)?.[1] ?? '');
+    if (extractLetters(name).length >= 2) {
+      return name.slice(0, MAX_STORE_LENGTH);
+    }
+  }
+  const names = selectHeaderLines(lines, bill).map(line =>
+    cleanStoreName(line.text),
+  );
+  const scores = names.map(scoreStoreName);
+  const bestScore = Math.max(0, ...scores);
+  return bestScore > 0 ? names[scores.indexOf(bestScore)] : null;
+}
+
+/** `compactText` is the screen's text without spaces. */
+export function readOrderStore(compactText: string): string | null {
+  return ORDER_APPS.find(app => app[1].test(compactText))?.[0] ?? null;
+}

@@ -1,0 +1,86 @@
+import type { Line, SummaryRole, SummaryRow } from './entries';
+import {
+  COMMON_LABELS,
+  ROLE_PATTERNS,
+  SUMMARY_PHRASES,
+  SUMMARY_WORDS,
+} from './keywords/summaryKeywords';
+import { countJamoDifferences, extractLetters } from './text/compareText';
+import {
+  isAmountToken,
+  readNumberTokens,
+  type NumberToken,
+} from './text/readNumberTokens';
+import { trimName } from './text/trimName';
+
+/** Allows one misread jamo per two syllables. */
+function isMisreadLabel(letters: string, label: string): boolean {
+  if (letters.length !== label.length) {
+    return false;
+  }
+  let remainingCount = Math.floor(label.length / 2);
+  for (let index = 0; index < label.length && remainingCount >= 0; index++) {
+    remainingCount -= countJamoDifferences(
+      letters.charCodeAt(index),
+      label.charCodeAt(index),
+    );
+  }
+  return remainingCount >= 0;
+}
+
+function hasOnlySummaryWords(letters: string): boolean {
+  return letters.replace(SUMMARY_WORDS, '') === '';
+}
+
+/** Returns the letters of `text`, with a misread common label corrected. */
+export function normalizeLabel(text: string): string {
+  const letters = extractLetters(text);
+  const label = COMMON_LABELS.find(common => isMisreadLabel(letters, common));
+  return label === undefined || hasOnlySummaryWords(letters) ? letters : label;
+}
+
+/** Returns `unknown` for text that could be a product name. */
+export function classifyLabel(text: string): SummaryRole {
+  const label = normalizeLabel(text);
+  if (!SUMMARY_PHRASES.test(label) && !hasOnlySummaryWords(label)) {
+    return 'unknown';
+  }
+  return ROLE_PATTERNS.find(rule => rule[1].test(label))?.[0] ?? 'unknown';
+}
+
+/** Returns the numbers of the first label: `합계 3 7,000 (부가세 636)` → 3, 7,000. */
+function findAmountRun(text: string): NumberToken[] {
+  let run: NumberToken[] = [];
+  for (const token of readNumberTokens(text).filter(isAmountToken)) {
+    const gap = text.slice(run[run.length - 1]?.endIndex, token.startIndex);
+    if (extractLetters(gap).replace('원', '') !== '') {
+      if (run.some(({ format }) => format === 'grouped')) {
+        break;
+      }
+      run = [];
+    }
+    run.push(token);
+  }
+  return run;
+}
+
+/** Reads `label amount`. Returns null when the line has no amount. */
+export function readSummaryRow(line: Line): SummaryRow | null {
+  const run = findAmountRun(line.text);
+  if (run.length === 0) {
+    return null;
+  }
+  const token =
+    run.filter(({ format }) => format === 'grouped').pop() ??
+    run[run.length - 1];
+  const label = line.text.slice(0, token.startIndex);
+  const role = classifyLabel(label);
+  const name = trimName(label.replace(/(?: [-\d,.]+원?)* $/, ''));
+  const isLetterSpaced = /(?:^|[ )])[가-힣] [가-힣](?: |$)/.test(name);
+  return {
+    line,
+    role: role === 'unknown' && token.isNegative ? 'discount' : role,
+    name: isLetterSpaced ? name.replace(/ /g, '') : name,
+    amount: token.value,
+  };
+}

@@ -1,0 +1,202 @@
+import {
+  compareLines,
+  getSignedAmount,
+  type Bill,
+  type SummaryRole,
+  type SummaryRow,
+} from '../entries';
+import { matchesTotal, ROUNDING_UNIT, sumBy } from '../numbers';
+
+/** Bounds the subsets of deductions to 2^7. */
+const MAX_DEDUCTION_COUNT = 7;
+const MAX_ROWS_PER_ROLE = 4;
+
+/** One way in which the totals block can follow from the entries. */
+export interface Settlement {
+  /** The sum that the entries must have, before any rounding down. */
+  expectedSum: number;
+  /** The price of the purchase, including points and vouchers. */
+  paidTotal: number;
+  /** The discounts to allocate over all items. */
+  discountRows: SummaryRow[];
+}
+
+export function selectRows(
+  { summaryRows }: Bill,
+  role: SummaryRole,
+): SummaryRow[] {
+  return summaryRows
+    .filter(row => row.role === role)
+    .slice(0, MAX_ROWS_PER_ROLE);
+}
+
+export function sumAmounts(rows: readonly { amount: number }[]): number {
+  return sumBy(rows, row => row.amount);
+}
+
+export function sumItemDiscounts({ entries }: Bill): number {
+  return sumAmounts(
+    entries.filter(entry => entry.kind === 'discount' && !entry.isFee),
+  );
+}
+
+/** Returns the sums that the entries can have when they agree with `subtotal`. */
+export function createSubtotalConverter(
+  bill: Bill,
+): (subtotal: number) => number[] {
+  const itemDiscount = sumItemDiscounts(bill);
+  const fee = sumBy(
+    bill.entries.filter(entry => entry.isFee),
+    getSignedAmount,
+  );
+  return subtotal =>
+    Array.from(
+      new Set([
+        subtotal + fee,
+        subtotal + fee - itemDiscount,
+        subtotal,
+        subtotal - itemDiscount,
+      ]),
+    );
+}
+
+/** Returns every subset, smallest first. */
+function listSubsets(rows: readonly SummaryRow[]): SummaryRow[][] {
+  const subsets = rows.reduce<SummaryRow[][]>(
+    (result, row) => result.concat(result.map(subset => [...subset, row])),
+    [[]],
+  );
+  return subsets
+    .map((subset, index) => ({ subset, index }))
+    .sort(
+      (first, second) =>
+        first.subset.length - second.subset.length ||
+        first.index - second.index,
+    )
+    .map(({ subset }) => subset);
+}
+
+/** Returns the rows that can state the amount paid, the most reliable first. */
+export function listPaidRows(bill: Bill): SummaryRow[] {
+  const paidRows = selectRows(bill, 'paid');
+  if (paidRows.length > 0) {
+    return paidRows;
+  }
+  const tenders = selectRows(bill, 'tender').slice(0, 1);
+  const subtotals = selectRows(bill, 'subtotal');
+  const total =
+    subtotals
+      .filter(row =>
+        tenders.every(tender => compareLines(row.line, tender.line) < 0),
+      )
+      .pop() ?? subtotals[0];
+  if (!total) {
+    return tenders;
+  }
+  const hasLaterDiscount = selectRows(bill, 'discount').some(
+    row => compareLines(row.line, total.line) > 0,
+  );
+  if (!hasLaterDiscount) {
+    return [total];
+  }
+  // Cash above the total includes change, so it does not state the price.
+  return tenders.filter(tender => tender.amount <= total.amount);
+}
+
+/**
+ * Lists the settlements in which a subset of the printed deductions leads to
+ * the amount paid. The other deductions are repeats, or are inside the prices.
+ */
+export function listPaidSettlements(bill: Bill): Settlement[] {
+  const deductions = bill.summaryRows
+    .filter(
+      ({ role }) =>
+        role === 'discount' || role === 'points' || role === 'refund',
+    )
+    .slice(0, MAX_DEDUCTION_COUNT);
+  const subtotals = selectRows(bill, 'subtotal');
+  const convertSubtotal = createSubtotalConverter(bill);
+  const agreesWithSubtotal = ({
+    expectedSum,
+    discountRows,
+  }: Settlement): boolean => {
+    const earlierSubtotals = subtotals.filter(subtotal =>
+      discountRows.some(row => compareLines(subtotal.line, row.line) < 0),
+    );
+    // A subtotal of list prices exceeds the entries by a deduction that they include.
+    const includedAmounts = deductions
+      .filter(row => !discountRows.includes(row))
+      .map(row => row.amount)
+      .concat(0);
+    return (
+      earlierSubtotals.length === 0 ||
+      earlierSubtotals
+        .flatMap(subtotal => convertSubtotal(subtotal.amount))
+        .some(sum =>
+          includedAmounts.some(amount =>
+            matchesTotal(
+              sum - amount - sumAmounts(discountRows),
+              expectedSum - sumAmounts(discountRows),
+            ),
+          ),
+        )
+    );
+  };
+  const subsets = listSubsets(deductions);
+  return listPaidRows(bill)
+    .flatMap(paidRow =>
+      subsets.map(subset => {
+        const filterRows = (role: SummaryRole): SummaryRow[] =>
+          subset.filter(row => row.role === role);
+        const discountRows = filterRows('discount');
+        const paidTotal =
+          paidRow.amount +
+          sumAmounts(filterRows('points')) -
+          sumAmounts(filterRows('refund'));
+        return {
+          expectedSum: paidTotal + sumAmounts(discountRows),
+          paidTotal,
+          discountRows,
+        };
+      }),
+    )
+    .filter(agreesWithSubtotal);
+}
+
+/** Lists the settlements in which a discount total exceeds the item discounts. */
+export function listRemainderSettlements(bill: Bill): Settlement[] {
+  const itemDiscount = sumItemDiscounts(bill);
+  return listPaidRows(bill).flatMap(paidRow =>
+    selectRows(bill, 'discount')
+      .filter(row => itemDiscount > 0 && row.amount > itemDiscount)
+      .map(row => ({
+        expectedSum: paidRow.amount + row.amount - itemDiscount,
+        paidTotal: paidRow.amount,
+        discountRows: [{ ...row, amount: row.amount - itemDiscount }],
+      })),
+  );
+}
+
+/** Lists the settlements that rely on a subtotal, without an amount paid. */
+export function listSubtotalSettlements(bill: Bill): Settlement[] {
+  const itemDiscount = sumItemDiscounts(bill);
+  const convertSubtotal = createSubtotalConverter(bill);
+  const hasPaidRow = listPaidRows(bill).some(row => row.role !== 'subtotal');
+  return selectRows(bill, 'subtotal').flatMap(subtotal => {
+    const discountRows = selectRows(bill, 'discount')
+      .filter(
+        row =>
+          !hasPaidRow &&
+          compareLines(row.line, subtotal.line) > 0 &&
+          row.amount !== itemDiscount &&
+          row.amount >= ROUNDING_UNIT &&
+          row.amount <= subtotal.amount,
+      )
+      .slice(0, 1);
+    return convertSubtotal(subtotal.amount).map(expectedSum => ({
+      expectedSum,
+      paidTotal: expectedSum - sumAmounts(discountRows),
+      discountRows,
+    }));
+  });
+}
