@@ -24,6 +24,8 @@ interface Token {
   ingredientId: string | null;
   length: number;
   isSuffix?: boolean;
+  /** A keyword without its last syllable; valid only at the end of a name. */
+  isTruncated?: boolean;
 }
 
 interface KeywordIndex {
@@ -51,6 +53,7 @@ const QUANTITY_PATTERN = /\d[\d.,]*(?:[a-z]+|(?:가지|[가-힣])(?![가-힣]))?
 const WORD_PATTERN = /[가-힣]+|[a-z]+|\d/g;
 /** A use (찌개용), an origin (칠레산) or a grade letter. */
 const NEUTRAL_WORD_PATTERN = /.[용산]$|^[a-z]$/;
+/** Raw food is not sold by volume: 오렌지 1.5L and 사과 100% are juice. */
 const LIQUID_PATTERN = /\d ?(?:ml|l|리터)(?![a-z])|100%[^가-힣a-z]*$/;
 
 let keywordIndex: KeywordIndex | undefined;
@@ -67,40 +70,38 @@ export function normalizeName(name: string): string {
   return normalizeText(name).replace(/\s+/g, '');
 }
 
-function isHangul(text: string): boolean {
-  return text >= '가';
-}
-
-/** Returns the plurals of an English `keyword`, or a Korean one as a receipt truncates it. */
-function listVariants(keyword: string): string[] {
-  if (isHangul(keyword)) {
-    return keyword.length > MIN_TRUNCATED_LENGTH ? [keyword.slice(0, -1)] : [];
-  }
-  return [`${keyword}s`, `${keyword.replace(/y$/, 'i')}es`];
+function isHangul(word: string): boolean {
+  return word >= '가';
 }
 
 function buildKeywordIndex(): KeywordIndex {
   const tokenByKeyword = new Map<string, Token>();
   const maxLengthByEnding = new Map<string, number>();
 
-  function addList(list: string, group: string, id: string | null): void {
-    const kind = group as TokenKind;
+  function addKeyword(keyword: string, token: Omit<Token, 'length'>): void {
+    const ending = keyword.slice(-2);
+    const maxLength = maxLengthByEnding.get(ending) ?? 0;
+    tokenByKeyword.set(keyword, { ...token, length: keyword.length });
+    maxLengthByEnding.set(ending, Math.max(maxLength, keyword.length));
+  }
+
+  function addVariant(variant: string, token: Omit<Token, 'length'>): void {
+    if (!tokenByKeyword.has(variant)) {
+      addKeyword(variant, token);
+    }
+  }
+
+  function addList(list: string, kind: string, id: string | null): void {
     for (const entry of normalizeName(list).split(',')) {
       const isSuffix = entry[0] === '-';
       const keyword = isSuffix ? entry.slice(1) : entry;
-      for (const text of listVariants(keyword).concat(keyword)) {
-        if (text === keyword || !tokenByKeyword.has(text)) {
-          const { length } = text;
-          const ending = text.slice(-2);
-          const maxLength = maxLengthByEnding.get(ending) ?? 0;
-          tokenByKeyword.set(text, {
-            kind,
-            ingredientId: id,
-            length,
-            isSuffix,
-          });
-          maxLengthByEnding.set(ending, Math.max(maxLength, length));
-        }
+      const token = { kind: kind as TokenKind, ingredientId: id, isSuffix };
+      addKeyword(keyword, token);
+      if (!isHangul(keyword)) {
+        addVariant(`${keyword}s`, token);
+        addVariant(`${keyword.replace(/y$/, 'i')}es`, token);
+      } else if (keyword.length > MIN_TRUNCATED_LENGTH) {
+        addVariant(keyword.slice(0, -1), { ...token, isTruncated: true });
       }
     }
   }
@@ -131,31 +132,22 @@ function findKeyword(
   const maxLength = keywordIndex.maxLengthByEnding.get(ending) ?? 1;
   for (let start = Math.max(0, end - maxLength); start < end; start++) {
     const token = keywordIndex.tokenByKeyword.get(text.slice(start, end));
-    if (!token) {
+    if (!token || (token.isTruncated && end < text.length)) {
       continue;
     }
     if (wordStarts[start] === start || token.isSuffix) {
       return token;
     }
-    if (!isHangul(text[start])) {
-      continue;
-    }
-    if (token.length > 1 && wordStarts[start + 1] === wordStarts[start]) {
-      return token;
-    }
-    if (isProduct(token) && hasModifierBefore(text, wordStarts, start)) {
+    const canStartInsideWord =
+      token.length > 1
+        ? wordStarts[start + 1] === wordStarts[start]
+        : isProduct(token) &&
+          findKeyword(text, wordStarts, start)?.kind === 'neutral';
+    if (canStartInsideWord && isHangul(text[start])) {
       return token;
     }
   }
   return null;
-}
-
-function hasModifierBefore(
-  text: string,
-  wordStarts: readonly number[],
-  end: number,
-): boolean {
-  return findKeyword(text, wordStarts, end)?.kind === 'neutral';
 }
 
 /** Splits `text` into words. Bracketed words move to the front, where modifiers stand. */
@@ -172,7 +164,6 @@ function splitWords(text: string): string[] {
 /** Returns the tokens of `words`, last first. An unknown token extends to the start of its word. */
 function tokenizeWords(words: readonly string[]): Token[] {
   const text = words.join('');
-  const isKoreanName = words.some(isHangul);
   const wordStarts: number[] = [];
   for (const word of words) {
     const start = wordStarts.length;
@@ -184,16 +175,18 @@ function tokenizeWords(words: readonly string[]): Token[] {
   for (let end = text.length; end > 0;) {
     const token =
       findKeyword(text, wordStarts, end) ??
-      classifyWord(text.slice(wordStarts[end - 1], end), isKoreanName);
+      classifyWord(text, wordStarts[end - 1], end);
     tokens.push(token);
     end -= token.length;
   }
   return tokens;
 }
 
-function classifyWord(word: string, isKoreanName: boolean): Token {
-  const isNeutral =
-    NEUTRAL_WORD_PATTERN.test(word) || (isKoreanName && !isHangul(word));
+function classifyWord(text: string, start: number, end: number): Token {
+  const word = text.slice(start, end);
+  // Latin letters after a Korean word are a product code: 우유GT.
+  const isCode = !isHangul(word) && isHangul(text.charAt(start - 1));
+  const isNeutral = isCode || NEUTRAL_WORD_PATTERN.test(word);
   const wordKind = isNeutral ? 'neutral' : 'unknown';
   const kind = word === QUANTITY_WORD ? 'quantity' : wordKind;
   return { kind, ingredientId: null, length: word.length };
@@ -240,7 +233,11 @@ export function matchIngredient(name: string): string | null {
     token => getProcessingLevel(token) > headLevel,
   );
   if (moreProcessed) {
-    const isHeadFlavor = moreProcessed.kind === 'flavored' && headLevel === 0;
+    // The head may only be a flavor: 요플레 딸기 is yogurt, 고추장 삼겹살 is ambiguous.
+    const isHeadFlavor =
+      moreProcessed.kind === 'flavored' &&
+      headLevel === 0 &&
+      head.ingredientId !== null;
     return isHeadFlavor ? moreProcessed.ingredientId : null;
   }
 

@@ -10,6 +10,8 @@ const FIRST_INITIAL_CODE = 0x1100;
 const FIRST_SYLLABLE_CODE = 0xac00;
 const SYLLABLES_PER_INITIAL = 588;
 const SYLLABLES_PER_VOWEL = 28;
+/** The final ㄹ has the most completions: ㄺ to ㅀ. */
+const MAX_COMPLETION_STEPS = 7;
 
 const INITIAL_PATTERN = /[\u1100-\u1112]/;
 /** ㄲ, ㄸ, ㅃ, ㅆ and ㅉ. Each code point follows that of its single consonant. */
@@ -54,11 +56,13 @@ function buildCompletionPattern(syllable: string, hasFinal: boolean): string {
   const jamo = disassemble(syllable);
   const code = syllable.charCodeAt(0);
   const step = hasFinal ? 1 : SYLLABLES_PER_VOWEL;
-  let count = step;
-  while (disassemble(String.fromCharCode(code + count)).startsWith(jamo)) {
-    count += step;
+  let stepCount = MAX_COMPLETION_STEPS;
+  while (
+    !disassemble(String.fromCharCode(code + stepCount * step)).startsWith(jamo)
+  ) {
+    stepCount--;
   }
-  return `[${formatRange(code, count)}]`;
+  return `[${formatRange(code, (stepCount + 1) * step)}]`;
 }
 
 function buildCharacterPattern(
@@ -102,11 +106,16 @@ export function createNameFilter(query: string): (name: string) => boolean {
   if (text === '') {
     return () => true;
   }
-  const pattern = new RegExp(
-    Array.from(text).map(buildCharacterPattern).join(''),
-  );
+  let pattern: RegExp | undefined;
   return name => {
     const nameText = normalizeSearchText(name);
-    return nameText.length >= text.length && pattern.test(nameText);
+    // This check also keeps a long pasted query from being compiled.
+    if (nameText.length < text.length) {
+      return false;
+    }
+    pattern ??= new RegExp(
+      Array.from(text).map(buildCharacterPattern).join(''),
+    );
+    return pattern.test(nameText);
   };
 }

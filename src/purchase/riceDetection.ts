@@ -29,9 +29,9 @@ const THOUSANDS_SEPARATOR_PATTERN = /(\d),(?=\d{3}(?!\d))/g;
 const WEIGHT_PATTERN =
   /(\d+(?:[.,]\d+)?)\s*(?:(kgs?|킬로그램|킬로|키로)|g|그램)(?![a-wyz])/;
 const COUNTER =
-  '(?:개입|개|입|팩|봉|포대|포|박스|ea|packs?|pk|p|ct)(?![a-wyz])';
+  '(?:개입|입|팩|(?:개|봉|포대|포)(?![가-힣])|박스|ea|packs?|pk|p|ct)(?![a-wyz])';
 /** Matches `x 2`, `*24개`, `12입`, or the `2 x` of `2 x 5kg`. */
-const FACTOR = `[x×*]\\s*\\d+(?:\\s*${COUNTER})?|\\d+\\s*(?:${COUNTER}|[x×*])`;
+const FACTOR = `(?<![a-z])[x×*]\\s*\\d+(?:\\s*${COUNTER})?|\\d+\\s*(?:${COUNTER}|[x×*])`;
 const MULTIPLIER_PATTERN = new RegExp(`(?:(?:${FACTOR})[\\s,]*)+`);
 
 /** Returns whether review pre-ticks "is rice" for `name`. */
