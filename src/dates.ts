@@ -1,10 +1,11 @@
 import moment from 'moment';
 import type { Month, PlainDate, Timestamp } from './types/entities';
 
-export const DATE_FORMAT = 'YYYY-MM-DD';
-export const TIMESTAMP_FORMAT = 'YYYY-MM-DDTHH:mm:ssZ';
+const DATE_FORMAT = 'YYYY-MM-DD';
+const TIMESTAMP_FORMAT = 'YYYY-MM-DDTHH:mm:ssZ';
 const MONTH_FORMAT = 'YYYY-MM';
 const LOCAL_TIME_FORMAT = 'YYYY-MM-DDTHH:mm:ss';
+const DAY_MS = 86_400_000;
 
 export function toTimestamp(date: Date): Timestamp {
   return moment(date).format(TIMESTAMP_FORMAT);
@@ -54,5 +55,6 @@ export function addMonths(month: Month, monthCount: number): Month {
 }
 
 export function countDaysBetween(start: PlainDate, end: PlainDate): number {
-  return moment.utc(end).diff(moment.utc(start), 'days');
+  // Date.parse reads a plain date as UTC, so daylight saving has no effect.
+  return (Date.parse(end) - Date.parse(start)) / DAY_MS;
 }

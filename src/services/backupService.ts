@@ -5,10 +5,10 @@ import {
   upsertRows,
 } from '../database/tables';
 import { getCurrentTimestamp, getPlainDate } from '../dates';
+import { MAX_BACKUP_SIZE } from '../limits';
 import {
   BACKUP_ENTRY_NAME,
   BackupError,
-  MAX_BACKUP_SIZE,
   type Backup,
 } from '../settings/backup/backupFormat';
 import { parseBackup } from '../settings/backup/parseBackup';

@@ -28,7 +28,7 @@ export interface IngredientPayload {
   price: number;
   /** Null unless the ingredient is rice. */
   bowlsPerUnit: number | null;
-  /** Null derives it from the stored share and the change of `bowlsPerUnit`. */
+  /** 0 marks it used up. Null derives it from the change of `bowlsPerUnit`. */
   remainingShare: number | null;
   storage: StorageKind;
 }
@@ -136,21 +136,6 @@ export async function updateIngredient(
     await upsertRows(transaction, 'ingredients', [ingredient]);
     await correctMeals(transaction, ingredient, detail.mealLines);
     await correctPurchase(transaction, ingredient);
-  });
-}
-
-export function markIngredientUsedUp(
-  database: Database,
-  ingredientId: string,
-): Promise<void> {
-  return database.transaction(async transaction => {
-    const { ingredient } = await requireIngredientDetail(
-      transaction,
-      ingredientId,
-    );
-    await upsertRows(transaction, 'ingredients', [
-      applyRemainingShare(ingredient, 0),
-    ]);
   });
 }
 

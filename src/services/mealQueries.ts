@@ -130,22 +130,25 @@ export async function listRecentMeals(
   ).slice(0, RECENT_MEAL_COUNT);
 }
 
-export interface RecentPlace {
-  title: string;
+export interface RecentRestaurant {
+  name: string;
   kind: OutsideMealKind;
-  paid: number;
+  price: number;
 }
 
-const RECENT_PLACE_SCAN_LIMIT = 200;
+const RECENT_RESTAURANT_SCAN_LIMIT = 200;
 
 /** Returns restaurants, newest first, each with its last amount. */
-export async function listRecentPlaces(
+export async function listRecentRestaurants(
   executor: SqlExecutor,
-): Promise<RecentPlace[]> {
-  const places = await executor.execute<RecentPlace>(
-    `SELECT title, kind, paid FROM meals WHERE kind <> 'home' AND title IS NOT NULL
+): Promise<RecentRestaurant[]> {
+  const restaurants = await executor.execute<RecentRestaurant>(
+    `SELECT title AS name, kind, paid AS price FROM meals
+     WHERE kind <> 'home' AND title IS NOT NULL
      ORDER BY eatenAt DESC, rowid DESC LIMIT ?`,
-    [RECENT_PLACE_SCAN_LIMIT],
+    [RECENT_RESTAURANT_SCAN_LIMIT],
   );
-  return deduplicateBy(places, place => normalizeName(place.title));
+  return deduplicateBy(restaurants, restaurant =>
+    normalizeName(restaurant.name),
+  );
 }

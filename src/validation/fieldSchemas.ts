@@ -6,6 +6,7 @@ import {
   MAX_BOWL_COUNT,
   MAX_BOWLS_PER_KG,
   MAX_NAME_LENGTH,
+  MIN_BOWLS_PER_KG,
   PCT_STEP,
 } from '../limits';
 import { cleanName, countCodePoints } from '../names';
@@ -66,7 +67,7 @@ export const storageSchema = Joi.valid(...STORAGE_KINDS);
 export const purchaseSourceSchema = Joi.valid(...PURCHASE_SOURCES);
 
 export const settingsSchema = Joi.object<Settings>({
-  riceBowlsPerKg: numberSchema.min(1).max(MAX_BOWLS_PER_KG),
+  riceBowlsPerKg: bowlCountSchema.min(MIN_BOWLS_PER_KG).max(MAX_BOWLS_PER_KG),
   remindersOn: booleanSchema,
 });
 

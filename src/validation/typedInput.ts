@@ -18,7 +18,11 @@ export type FieldError =
   | 'discountTooLarge'
   | 'bowlsNotNumber'
   | 'bowlsOutOfRange'
-  | 'bowlsNotHalves';
+  | 'bowlsNotHalves'
+  | 'bowlsAboveTotal'
+  | 'bowlsBelowEaten'
+  | 'ingredientRequired'
+  | 'shareExceeded';
 
 type ErrorsByJoiType = Record<string, FieldError>;
 

@@ -9,7 +9,6 @@ import type {
 } from '../../types/entities';
 
 export const BACKUP_ENTRY_NAME = 'backup.json';
-export const MAX_BACKUP_SIZE = 100_000_000;
 
 export interface Backup {
   schemaVersion: number;

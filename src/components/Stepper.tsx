@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii } from '../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface Props {
+  /** Names the value for screen readers. */
+  label: string;
+  value: number;
+  valueText: string;
+  step: number;
+  minimum: number;
+  maximum: number;
+  onChange(value: number): void;
+}
+
+export function Stepper({
+  label,
+  value,
+  valueText,
+  step,
+  minimum,
+  maximum,
+  onChange,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="remove"
+        color="primaryOnTint"
+        label={t('common.decrease', { label })}
+        isDisabled={value <= minimum}
+        onPress={() => onChange(Math.max(minimum, value - step))}
+      />
+      <AppText
+        aria-live="polite"
+        variant="bodyStrong"
+        color="primaryOnTint"
+        isCentered
+        style={styles.value}
+        testID="stepper-value"
+      >
+        {valueText}
+      </AppText>
+      <IconButton
+        icon="add"
+        color="primaryOnTint"
+        label={t('common.increase', { label })}
+        isDisabled={value >= maximum}
+        onPress={() => onChange(Math.min(maximum, value + step))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primaryTint,
+  },
+  value: { minWidth: 44, flexShrink: 1 },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { formatWon } from '../formatting';
+import { createNameFilter } from '../nameSearch';
+import { Chip } from './Chip';
+
+interface Props<Suggestion> {
+  suggestions: readonly Suggestion[];
+  typedName: string;
+  onSelect(suggestion: Suggestion): void;
+}
+
+const MAX_CHIP_COUNT = 6;
+
+/** Earlier names that match `typedName`, each with its last price. */
+export function SuggestionChips<
+  Suggestion extends { name: string; price: number },
+>({
+  suggestions,
+  typedName,
+  onSelect,
+}: Props<Suggestion>): ReactElement | null {
+  const { t } = useTranslation();
+  const matchesName = createNameFilter(typedName);
+  const matches = suggestions
+    .filter(({ name }) => matchesName(name))
+    .slice(0, MAX_CHIP_COUNT);
+  return matches.length === 0 ? null : (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}
+    >
+      {matches.map(suggestion => (
+        <Chip
+          key={suggestion.name}
+          label={suggestion.name}
+          detail={
+            suggestion.price > 0 ? formatWon(t, suggestion.price) : undefined
+          }
+          onPress={() => onSelect(suggestion)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { gap: 6 } });

@@ -1,0 +1,131 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import {
+  colors,
+  fonts,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+  typography,
+} from '../theme';
+import { AppText } from './AppText';
+import { FieldErrorText, FieldLabel } from './FieldText';
+
+// `maxLength` and a rewritten `value` break Hangul composition, so text is
+// stored as typed, and cleaned and validated on save.
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'maxLength' | 'style'
+> {
+  ref?: Ref<TextInput>;
+  label: string;
+  /** Leaves the label to screen readers, for a field in a table row. */
+  isLabelHidden?: boolean;
+  /** Shows a long value on several lines; Enter still submits. */
+  isWrapping?: boolean;
+  value: string;
+  onChangeText(text: string): void;
+  /** A unit after the text, which then aligns right. */
+  unit?: string;
+  errorMessage?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Fits `10,000,000` and its unit at the default font scale. */
+const INLINE_NUMBER_WIDTH = 140;
+
+export function TextField({
+  label,
+  isLabelHidden,
+  isWrapping,
+  unit,
+  errorMessage,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const isInlineNumber = isLabelHidden && unit !== undefined;
+  return (
+    <View
+      style={[
+        styles.field,
+        isInlineNumber && { width: INLINE_NUMBER_WIDTH * fontScale },
+        style,
+      ]}
+    >
+      {!isLabelHidden && <FieldLabel text={label} />}
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          Boolean(errorMessage) && styles.invalid,
+        ]}
+      >
+        <TextInput
+          aria-label={label}
+          autoCorrect={false}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textSecondary}
+          returnKeyType="done"
+          multiline={isWrapping}
+          scrollEnabled={!isWrapping}
+          blurOnSubmit
+          style={[styles.input, unit !== undefined && styles.numeric]}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {unit !== undefined && (
+          <AppText variant="small" color="textSecondary" style={styles.unit}>
+            {unit}
+          </AppText>
+        )}
+      </View>
+      <FieldErrorText text={errorMessage} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { maxWidth: '100%', gap: spacing.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  focused: { borderColor: colors.primary, backgroundColor: colors.surface },
+  invalid: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    fontFamily: fonts.regular,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+  },
+  numeric: { textAlign: 'right', paddingHorizontal: spacing.xs },
+  unit: { paddingRight: spacing.md },
+});
