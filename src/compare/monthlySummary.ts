@@ -65,3 +65,14 @@ export function summarizeMonth(
         : outside.average - home.average,
   };
 }
+
+/** Returns the largest average, and at least 1 so that it can be a divisor. */
+export function getChartMaximum(summaries: readonly MonthlySummary[]): number {
+  return Math.max(
+    1,
+    ...summaries.flatMap(({ home, outside }) => [
+      home.average ?? 0,
+      outside.average ?? 0,
+    ]),
+  );
+}

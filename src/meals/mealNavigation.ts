@@ -1,0 +1,27 @@
+import type { Meal } from '../types/entities';
+import type { MealSource, RootNavigation } from '../types/routes';
+
+export function openMealForm(
+  navigation: Pick<RootNavigation, 'navigate'>,
+  meal: Meal,
+  mode: MealSource['mode'],
+): void {
+  const params = { source: { mode, mealId: meal.id } };
+  if (meal.kind === 'home') {
+    navigation.navigate('HomeMeal', params);
+  } else {
+    navigation.navigate('OutsideMeal', params);
+  }
+}
+
+/** An edit returns to the meal. A new meal opens Meals, where it is listed. */
+export function closeMealForm(
+  navigation: Pick<RootNavigation, 'goBack' | 'popTo'>,
+  isEditing: boolean,
+): void {
+  if (isEditing) {
+    navigation.goBack();
+  } else {
+    navigation.popTo('Tabs', { screen: 'Meals' });
+  }
+}
