@@ -30,11 +30,12 @@ export function createReceiptImageStore({
 }: ReceiptImageStoreDependencies): ReceiptImageStore {
   return {
     async pickImages(selectionLimit): Promise<ImagePickResult> {
+      // The picker on older Android versions ignores `selectionLimit`; the caller checks it.
       const response = await launchImageLibrary({
         mediaType: 'photo',
         selectionLimit,
       });
-      return convertPickerResponse(response, selectionLimit);
+      return convertPickerResponse(response);
     },
 
     async deleteReceiptImages(): Promise<void> {
@@ -48,24 +49,23 @@ export function createReceiptImageStore({
   };
 }
 
-function convertPickerResponse(
-  { didCancel, errorCode, assets = [] }: ImagePickerResponse,
-  selectionLimit: number,
-): ImagePickResult {
+function convertPickerResponse({
+  didCancel,
+  errorCode,
+  assets = [],
+}: ImagePickerResponse): ImagePickResult {
   if (didCancel) {
     return { status: 'cancelled' };
   }
   if (errorCode) {
     return { status: errorCode === 'permission' ? 'denied' : 'failed' };
   }
-  // The document picker that older Android versions open ignores the limit.
-  const selectedAssets = assets.slice(0, selectionLimit);
   // An image that failed to load or decode has width 0 (iOS) or -1 (Android).
-  const uris = selectedAssets.flatMap(({ uri, width = 0 }) =>
+  const uris = assets.flatMap(({ uri, width = 0 }) =>
     uri && width > 0 ? [uri] : [],
   );
   // Omitting one page would omit its items without notice.
-  return uris.length > 0 && uris.length === selectedAssets.length
+  return uris.length > 0 && uris.length === assets.length
     ? { status: 'picked', uris }
     : { status: 'failed' };
 }

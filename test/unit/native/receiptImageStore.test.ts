@@ -27,14 +27,14 @@ function createTestStore(platform, response = {}) {
 }
 
 describe('pickImages', () => {
-  it('returns the URIs of the copies, in order, up to selectionLimit', async () => {
+  it('returns the URI of every copy in order, even above selectionLimit', async () => {
     const assets = ['c', 'a', 'b'].map(id => createAsset(id));
     const { store, launchImageLibrary } = createTestStore('android', {
       assets,
     });
     expect(await store.pickImages(2)).toEqual({
       status: 'picked',
-      uris: [assets[0].uri, assets[1].uri],
+      uris: assets.map(asset => asset.uri),
     });
     expect(launchImageLibrary).toHaveBeenCalledWith({
       mediaType: 'photo',
