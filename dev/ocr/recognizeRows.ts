@@ -19,6 +19,8 @@ export async function startOcrWorker(assetPaths: AssetPaths): Promise<Worker> {
   await worker.setParameters({
     tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
     preserve_interword_spaces: '1',
+    // Sauvola's local threshold keeps text in shadows.
+    thresholding_method: '2',
   });
   return worker;
 }

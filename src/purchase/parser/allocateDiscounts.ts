@@ -104,6 +104,13 @@ export function allocateDiscounts(
       itemCountsByLine.set(entry.line, itemCount);
     } else if (entry.kind === 'overlap' || entry.kind === 'cancelled') {
       itemCount = itemCountsByLine.get(entry.originalLine) ?? 0;
+    } else if (
+      entry.kind === 'noise' &&
+      entry.confidence === 'repaired' &&
+      itemCount > 0
+    ) {
+      // A dropped row is hidden, so its item carries the mark.
+      items[itemCount - 1].isUncertain = true;
     } else if (entry.kind === 'discount' && itemCount > 0) {
       const candidates = items
         .slice(Math.max(0, itemCount - MAX_DISCOUNT_DISTANCE), itemCount)

@@ -38,15 +38,15 @@ function selectVisibleSummaryRows(bill: ReconciledBill): SummaryRow[] {
   let isFooter = false;
   const otherRows = bill.summaryRows.filter(row => {
     const key = `${row.role}:${row.amount}`;
-    const isRepeat = seenKeys.has(key) || allocatedLines.has(row.line);
+    const isVisible =
+      !seenKeys.has(key) &&
+      !allocatedLines.has(row.line) &&
+      (row.role === 'vat' ||
+        (!isFooter && (isTotalRow(row) || row.role === 'discount')));
     seenKeys.add(key);
     hasTotal ||= isTotalRow(row);
-    isFooter ||= hasTotal && row.role === 'tender';
-    return (
-      !isRepeat &&
-      (row.role === 'vat' ||
-        (!isFooter && (isTotalRow(row) || row.role === 'discount')))
-    );
+    isFooter ||= row.role === 'paid' || (hasTotal && row.role === 'tender');
+    return isVisible;
   });
   return bill.discountRows.concat(otherRows);
 }

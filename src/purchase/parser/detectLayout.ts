@@ -7,10 +7,11 @@ import {
 import type { PriceBasis } from './order/readOrderPage';
 import { classifyLabel } from './readSummaryRow';
 
-/** `3,650원`, alone or with a second price, a percentage or a quantity. */
+const WON_PRICE = /\d\d ?원|₩/;
+/** `2,400원`, alone or with a second price, a percentage or a quantity. */
 const BARE_PRICE = /^[^가-힣a-z]*\d ?원(?:[^가-힣]|[원개])*$/i;
 const TABLE_ROW =
-  / \d{1,2} -?\d{1,3}[,.]?\d{3}\W*$|\d{3}원? \d{1,2} [\d,.]{3,} ?원$|[,.]\d{3} [\d,.]{5,}\W*$/;
+  / \d{1,2} -?\d{1,3}[,.]?\d{3}[ *#T]*$|\d{3}원? \d{1,2} [\d,.]{3,} ?원$|[,.]\d{3} [\d,.]{5,}[ *#T]*$/;
 const TILL_ROW = /[가-힣a-z].* \d{1,3}[,.]\d{3}$/i;
 
 /**
@@ -28,13 +29,15 @@ export function isOrderLayout(
         classifyLabel(text.replace(/원/g, '')) === 'unknown',
     ).length;
   const hasOrderWording = ORDER_SCREEN.test(compactText);
-  const priceCount = countItemLines(
-    hasOrderWording ? /\d\d ?원|₩/ : BARE_PRICE,
+  const priceCount = countItemLines(hasOrderWording ? WON_PRICE : BARE_PRICE);
+  if (priceCount === 0 && !(hasOrderWording && WON_PRICE.test(compactText))) {
+    return false;
+  }
+  const tillRowCount = Math.max(
+    countItemLines(TABLE_ROW),
+    countItemLines(TILL_ROW),
   );
-  return (
-    priceCount > 0 &&
-    priceCount > Math.max(countItemLines(TABLE_ROW), countItemLines(TILL_ROW))
-  );
+  return tillRowCount === 0 || priceCount > tillRowCount;
 }
 
 export function detectPriceBasis(

@@ -58,6 +58,7 @@ export type SummaryRole =
   | 'subtotal'
   | 'paid'
   | 'tender'
+  | 'change'
   | 'points'
   | 'refund'
   | 'discount'

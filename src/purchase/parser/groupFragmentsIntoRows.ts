@@ -5,8 +5,12 @@ import {
   type TextBox,
 } from './geometry/createUprightBoxes';
 import { estimateRowSlopes } from './geometry/estimateRowSlopes';
-import { findBoxPairs, overlapsHorizontally } from './geometry/findBoxPairs';
-import { calculateWeightedMedian, sumBy } from './numbers';
+import {
+  estimateRowPitch,
+  findBoxPairs,
+  overlapsHorizontally,
+} from './geometry/findBoxPairs';
+import { calculateMedian, sumBy } from './numbers';
 
 // Distances are in text heights.
 const MAX_VERTICAL_OFFSET = 0.6;
@@ -20,11 +24,13 @@ function getGap(left: TextBox, right: TextBox): number {
 
 /** Merges the best-aligned pairs first. `boxes` must be sorted by `centerY`. */
 function clusterBoxes(boxes: readonly TextBox[]): TextBox[][] {
-  const textHeight = calculateWeightedMedian(
-    boxes,
-    box => box.height,
-    () => 1,
+  const medianHeight = calculateMedian(boxes.map(box => box.height));
+  // Upright boxes around tilted text can be taller than the distance between rows.
+  const rowPitch = Math.max(
+    estimateRowPitch(boxes) ?? Infinity,
+    medianHeight / 2,
   );
+  const textHeight = Math.min(medianHeight, rowPitch);
   const pairs = findBoxPairs(boxes);
   const slopes = estimateRowSlopes(boxes, pairs, textHeight);
   const links = pairs
@@ -36,6 +42,7 @@ function clusterBoxes(boxes: readonly TextBox[]): TextBox[][] {
       const height = Math.min(
         (left.height + right.height) / 2,
         1.5 * textHeight,
+        rowPitch,
       );
       const offset = Math.abs(right.centerY - expectedY) / height;
       const cost = offset + (COST_PER_GAP * getGap(left, right)) / height;

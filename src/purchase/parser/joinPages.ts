@@ -71,7 +71,7 @@ function createFeeEntry({ line, name, amount, role }: SummaryRow): Entry {
   const entry = createEntry({ line, name, amount, kind, isFee: true });
   return kind === 'item' && /무료|이상/.test(line.text)
     ? addAlternative({ ...entry, kind: 'noise' }, 'misread', { kind })
-    : addAlternative(entry, 'includedDiscount', { kind: 'noise' });
+    : addAlternative(entry, 'strayRow', { kind: 'noise' });
 }
 
 /** Concatenates the pages. Fees of the totals block become entries. */
@@ -95,4 +95,26 @@ export function joinPages(pages: readonly Page[]): Bill {
       .sort((first, second) => compareLines(first.line, second.line)),
     summaryRows: rows.filter(row => !isFeeRow(row)),
   };
+}
+
+/**
+ * Hides a price whose name is cut off or that is a decoy, unless a total
+ * requires it. A row whose name is only unreadable is kept: it has
+ * confirmed arithmetic, or a quantity or code and an item above it.
+ */
+export function hideOrphanPrices(entries: readonly Entry[]): Entry[] {
+  return entries.map((entry, index) => {
+    const { kind, name, confidence, line } = entry;
+    if (kind !== 'item' || name !== '' || confidence === 'confirmed') {
+      return entry;
+    }
+    const isInsideTable =
+      entries[index - 1]?.line.pageIndex === line.pageIndex &&
+      /\d{6}|원[ ·|/]*\d+개/.test(line.text);
+    return isInsideTable
+      ? addAlternative({ ...entry, confidence: 'doubtful' }, 'strayRow', {
+          kind: 'noise',
+        })
+      : addAlternative({ ...entry, kind: 'noise' }, 'misread', { kind });
+  });
 }

@@ -17,15 +17,19 @@ const SYMBOL_REPLACEMENTS: readonly Replacement[] = [
 const NUMBER_REPLACEMENTS: readonly Replacement[] = [
   // Leader dots and rules.
   [/[-=_.]{4,}/g, ' '],
+  // A misread `원`.
+  [/(\d{3})[외윈완권워위운웜](?=\)?$| )/g, '$1원'],
   // `16, 980` and `16 ,980`.
   [
-    /((?:^|[^\d,.])[1-9]\d{0,2})(?: ?[,.] | ,)(\d{3})(?=1?(?:$|[ 원*#T)-]))/g,
+    /((?:^|[^\d,.])[1-9]\d{0,2})(?:[,.] | , ?)(\d{3})(?=1?(?:$|[ 원*#T)-]))/g,
     '$1,$2',
   ],
   // A barcode or an amount that is joined to the next amount.
   [/(\b\d{13}|\d,\d{3})(?=[1-9]\d{0,2},\d{3})/g, '$1 '],
   // `1×12,670`.
   [/((?:^| )\d{1,3}) ?[x×][ /]?(?=\d{1,3}[,.]\d{3}|\d{3} )/gi, '$1x '],
+  // `x 2 7,000`.
+  [/ [x×] (?=\d{1,2}개? \d)/gi, ' x'],
   // A label or a name that is joined to an amount.
   [
     /([가-힣)\]:/%]|[a-z]{2}|\dg)(-?[₩\\]?[1-9]\d{0,2}(?:[,.]\d{3})+|-\d{2,}0$)(?=$|[ 원*#])/gi,
@@ -33,7 +37,7 @@ const NUMBER_REPLACEMENTS: readonly Replacement[] = [
   ],
   [/([가-힣]:)(?=-?\d+원?$)/g, '$1 '],
   // A spaced minus before the last amount.
-  [/(^| )- (?=\d[\d,.]* ?원?$)/g, '$1-'],
+  [/(^| )- (?=\d[\d,.]* ?원?[^\d가-힣]{0,3}$)/g, '$1-'],
 ];
 
 /** The end of an item's columns, when another row follows on the same line. */

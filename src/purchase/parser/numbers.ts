@@ -1,3 +1,9 @@
+import { MAX_AMOUNT } from '../../limits';
+
+export function isValidAmount(amount: number): boolean {
+  return amount >= 0 && amount <= MAX_AMOUNT;
+}
+
 export function sumBy<Element>(
   elements: readonly Element[],
   getValue: (element: Element) => number,
@@ -22,6 +28,14 @@ export function calculateWeightedMedian<Element>(
     }
   }
   return 0;
+}
+
+export function calculateMedian(values: readonly number[]): number {
+  return calculateWeightedMedian(
+    values,
+    value => value,
+    () => 1,
+  );
 }
 
 /** Some tills round the total down to a multiple of this amount. */

@@ -2,8 +2,8 @@ import type { ParsedReceipt } from '../../types/receipt';
 import { applyVoids } from './applyVoids';
 import { buildRows } from './buildRows';
 import { detectPriceBasis, isOrderLayout } from './detectLayout';
-import { addAlternative, type Bill, type Entry, type Line } from './entries';
-import { joinPages } from './joinPages';
+import type { Bill, Line } from './entries';
+import { hideOrphanPrices, joinPages } from './joinPages';
 import { normalizeLines } from './normalizeLines';
 import { readOrderPage, type PriceBasis } from './order/readOrderPage';
 import { markOverlaps } from './overlap/markOverlaps';
@@ -23,15 +23,6 @@ function readOrderBill(pages: readonly Line[][], priceBasis: PriceBasis): Bill {
   return joinPages(pages.map(page => readOrderPage(page, priceBasis)));
 }
 
-/** A price without a name counts only when its row or a total confirms it. */
-function hideNamelessPrice(entry: Entry): Entry {
-  return entry.kind === 'item' &&
-    entry.name === '' &&
-    entry.confidence !== 'confirmed'
-    ? addAlternative({ ...entry, kind: 'noise' }, 'misread', { kind: 'item' })
-    : entry;
-}
-
 /**
  * Parses the text rows of several images of one purchase. Items that an earlier
  * image contains get the kind `overlap`.
@@ -47,7 +38,7 @@ export function parseReceiptPages(
     ? readOrderBill(normalizedPages, detectPriceBasis(lines, compactText))
     : readPaperBill(normalizedPages);
   const bill = reconcileBill({
-    entries: markOverlaps(entries).map(hideNamelessPrice),
+    entries: hideOrphanPrices(markOverlaps(entries)),
     summaryRows,
   });
   return {

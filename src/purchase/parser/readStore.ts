@@ -17,10 +17,14 @@ const MAX_STORE_LENGTH = 30;
 function cleanStoreName(text: string): string {
   const name = text
     .replace(
-      /(?:[(#[]? ?\d{2,4}[-) ]+\d{2}|#\d|\btel\b|전화|대표|사업자|www\.).*/i,
+      /(?:[(#[]? ?\d{2,4}[-) ]+\d{2}|#\d|\d{7}|\btel\b|전화|대표|사업자|www).*/i,
       '',
     )
-    .replace(/^.*\( ?주 ?\)(?=.{3})|\(? ?주 ?\)|주식회사|["[\]]/g, '');
+    .replace(/^.*\( ?주 ?\)(?=.{3})|\(? ?주 ?\)|주식회사|["[\]]/g, '')
+    // A Latin logo beside the chain's Korean name.
+    .replace(/^[a-z ]{5,} (?=[가-힣])/i, (logo, _, whole: string) =>
+      CHAIN_NAMES.test(whole.slice(logo.length)) ? '' : logo,
+    );
   return trimName(name.replace(/_/g, ' ').trim());
 }
 
@@ -36,11 +40,11 @@ function scoreStoreName(name: string, index: number): number {
     return 0;
   }
   const isPlainFirstLine =
-    index < 2 && letterCount === compactName.length && /\S{2}/.test(name);
+    index < 2 && letterCount === compactName.length && /\S{3}/.test(name);
   return (
     4 * Number(CHAIN_NAMES.test(compactName)) +
       2 * Number(SHOP_SUFFIX.test(name)) +
-      2 * Number(name.endsWith('점')) || Number(isPlainFirstLine)
+      2 * Number(/점\d?$/.test(name)) || Number(isPlainFirstLine)
   );
 }
 

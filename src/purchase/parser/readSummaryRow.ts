@@ -54,7 +54,7 @@ function findAmountRun(text: string): NumberToken[] {
   for (const token of readNumberTokens(text).filter(isAmountToken)) {
     const gap = text.slice(run[run.length - 1]?.endIndex, token.startIndex);
     if (extractLetters(gap).replace('원', '') !== '') {
-      if (run.some(({ format }) => format === 'grouped')) {
+      if (!token.isNegative && run.some(({ format }) => format === 'grouped')) {
         break;
       }
       run = [];
@@ -76,7 +76,7 @@ export function readSummaryRow(line: Line): SummaryRow | null {
   const label = line.text.slice(0, token.startIndex);
   const role = classifyLabel(label);
   const name = trimName(label.replace(/(?: [-\d,.]+원?)* $/, ''));
-  const isLetterSpaced = /(?:^|[ )])[가-힣] [가-힣](?: |$)/.test(name);
+  const isLetterSpaced = role !== 'unknown' && / [가-힣](?: |$)/.test(name);
   return {
     line,
     role: role === 'unknown' && token.isNegative ? 'discount' : role,

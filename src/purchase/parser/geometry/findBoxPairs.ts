@@ -1,3 +1,4 @@
+import { calculateMedian } from '../numbers';
 import type { TextBox } from './createUprightBoxes';
 
 /** The largest row slope that remains after the page's rotation is removed. */
@@ -44,4 +45,18 @@ export function findBoxPairs(boxes: readonly TextBox[]): BoxPair[] {
     }
   });
   return pairs;
+}
+
+/**
+ * Returns the median distance from a box to the next one below it, or null when
+ * no box is below another. `boxes` must be sorted by `centerY`.
+ */
+export function estimateRowPitch(boxes: readonly TextBox[]): number | null {
+  const distances = boxes.flatMap((box, index) => {
+    const below = boxes
+      .slice(index + 1, index + 1 + MAX_NEIGHBOR_COUNT)
+      .find(other => overlapsHorizontally(box, other));
+    return below ? below.centerY - box.centerY : [];
+  });
+  return distances.length > 0 ? calculateMedian(distances) : null;
 }

@@ -3,7 +3,7 @@ import { createPattern } from './createPattern';
 
 const CHARGES = String.raw`
   봉투 종량제 재사용(?:$|\d) 쇼핑백 장바구니 부직포 보냉백 비닐백 타포린 보증금 공병
-  배송비 배송료 배달비 배달료 배달팁 택배비 포장비
+  배송비 배송료 배달비 배달료 배달팁 배달요금 택배비 포장비
   ^(?:plastic|paper|shopping|carrier|trash)?bags?$ deposit ^delivery ^shipping
 `;
 

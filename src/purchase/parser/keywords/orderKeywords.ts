@@ -8,18 +8,28 @@ export const ORDER_SCREEN = createPattern(`
 `);
 
 /** The status of the items below it. */
-export const ACTIVE_STATUS = createPattern(`
-  배[송달](?:완료|중|준비|예정|시작) 상품준비 (?:주문|결제|픽업)완료 구매확정 도착
+export const ACTIVE_STATUS = createPattern(String.raw`
+  배[송달](?:완료|중|준비|예정|시작) 상품준비 (?:주문|결제|픽업)완료 구매확정
+  [\d)]도착 도착(?:예정|완료|$)
 `);
 
-/** Headings, badges, buttons and notices, which separate items. */
+/** Headings, badges and buttons, which separate items. */
 export const SCREEN_CONTROLS = createPattern(String.raw`
-  주문(?:내역|상세|상품|목록|정보|번호|일|관리|취소|한|자|메뉴) 결제(?:정보|수단|방법|일|내역)
-  배[송달](?:조회|정보|지|현황|요청|상품|주소|메모) ^\W*[가-힣a-z]{0,6}배송\W*(?:\d+[건개]?\W*)?$
-  ^\W*로켓[가-힣]{0,4}\W*$ 장바구니 바로구매 재구매 재주문 담기 접기 펼치기 더보기 상세보기
-  리뷰 후기 문의 반품 교환 영수증 검색 (?:전체|선택)(?:선택|삭제) 옵션변경 판매자 받는분
-  받는사람 연락처 적립 이상(?:구매|주문) [어아해려세에예]요\W*$ 니다\W*$ [하보받]기\W*$
-  \d{4}[./-]\d{1,2}[./-]\d \d:\d\d ^상품정보$ ^총?\d+건$
+  주문(?:내역|상세|상품|목록|정보|번호|일|관리|취소|한|자|메뉴|하기)
+  결제(?:정보|수단|방법|일|내역|하기) 배[송달](?:조회|정보|지|현황|요청|상품|주소|메모)
+  ^[^가-힣]*(?:[가-힣]{0,6}배송|로켓(?:프레시|와우|새벽|내일|직구)?)[^가-힣]*[건개]?$
+  장바구니 바로구매 구매하기 다시담기 상품담기 펼치기 더보기 상세보기 문의 반품 영수증
+  검색 (?:리뷰|후기)(?:쓰|작성|보기|를) (?:전체|선택)(?:선택|삭제) 옵션변경 판매자
+  받는분 받는사람 연락처 적립 이상(?:구매|주문|무료) ^[^가-힣]*(?:접기|담기|재구매|재주문|상품정보)[^가-힣]*$
+  \d{4}[./-]\d{1,2}[./-]\d \d:\d\d ^총?\d+건$
+`);
+
+/** A sentence or a button. It is a name only when a price has no other. */
+export const NOTICE = /(?:[어아해려세에예]요|니다|[하보받담]기)[^가-힣\w]*$/;
+
+/** The heading of products that were not bought. */
+export const ADVERT_HEADING = createPattern(`
+  추천상품 상품추천 함께(?:사|구매|본|보) 이런상품 어때요 어떠세요 최근본 인기상품 자주산
 `);
 
 /** Matched with spaces. A sold-out mark can also describe today's stock. */
@@ -37,6 +47,10 @@ export const INLINE_DECOYS =
 /** Matched with spaces and removed: words that label an item's price. */
 export const PRICE_LABELS =
   /(?:^| )(?:수량|가격|금액|정가|정상가|(?:쿠폰|즉시)? ?(?:할인|적용)가|구매가|회원가)(?=[ :\d]|$)/g;
+
+/** Matched with spaces: words after an amount that is not a price. */
+export const OFFER_SUFFIX =
+  /^ ?(?:이상|할인|쿠폰|결제|주문(?!취소)|구매(?!확정)|더|절약|혜택)/;
 
 /** Matched with spaces: a storage badge before a name. */
 export const STORAGE_BADGE = /^(?:냉장|냉동|상온|실온)(?: |$)/;

@@ -11,7 +11,7 @@ export const COLUMN_TITLES = new RegExp(
 
 /** Header, card slip and notice text. Matched against a row without spaces. */
 export const METADATA = createPattern(String.raw`
-  사업자 대표[자:번] 전화 ^\W*주소 (?:^|[^a-z])(?:tel|fax|p[o0]s)(?![a-z]) www\. http
+  사업자 대표[자:번] 전화 ^[^가-힣]*주소 (?:^|[^a-z])(?:tel|fax|p[o0]s)(?![a-z]) www\. http
   계산[원대] 캐셔 담당 영수증 번호 no[:.]\d 교환 환불 지참 고객[:님용센] 회원[:명만]
   가맹점 매장명 상호: 할부 매입사 카드사 승인 포인트 적립 유효기간 문의 주차 이벤트
   응모 니다 세요 이상구매 [\d만천]원이상 \d점(?:$|이상) \d\*{3} \*{3}\d
@@ -35,4 +35,4 @@ export const GIFT_SUFFIX = / [[(]?(?:증정품?|사은품|행사|무료|덤|free
 
 /** Words that may share a row with the numbers of the name above. */
 export const DETAIL_WORDS =
-  /중[량랑]|단가|수량|금액|이력번호|바코드|[과면]세|행사|\d ?(?:kg|g|ml|l|개입?|입|ea)당?/gi;
+  /[중춤종][량랑]|단가|수량|금액|이력번호|바코드|[과면]세|행사|\d ?(?:kg|g|ml|l|개입?|입|ea)당?/gi;

@@ -17,7 +17,7 @@ export const STORE_LABEL =
 
 /** Header lines that are not a store's name. Matched without spaces. */
 export const HEADER_TITLES = createPattern(`
-  영수 전표 고객용 재발행 재인쇄 receipt welcome 편의점$ 구매점 자진발급
+  영수 전표 고객용 재발행 재인쇄 receipt welcome 편의점$ 구매점 자진발급 (?:판매|매출|거래|구매)일
 `);
 
 /** The first match against a screen's text, without spaces, names its app. */

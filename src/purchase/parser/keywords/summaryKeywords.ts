@@ -30,6 +30,10 @@ export const SUMMARY_PHRASES = createPattern(`
   ^[합함힙할한핟][계게겨]$ ^[일할활힐][인민]$
 `);
 
+/** What OCR leaves of an unreadable label in the totals block. */
+export const LABEL_REMNANT =
+  /^$|^[합총]|^.{0,3}[계게]$|[액맥]$|[물불룰볼][품픔룸]|수량/;
+
 /** Labels that are also recognized with a few misread letters. */
 export const COMMON_LABELS = `
   총합계 합계금액 판매합계 매출합계 총구매액 구매금액 상품금액 주문금액 결제금액
@@ -43,7 +47,8 @@ export const COMMON_LABELS = `
 
 /** The first match gives a summary label its role. */
 export const ROLE_PATTERNS: readonly (readonly [SummaryRole, RegExp])[] = [
-  ['other', /적립(?!금)|적립금액|잔[액여돈]|거스름|change|보유|가용|누적|가능/],
+  ['change', /거스름|잔돈|change/],
+  ['other', /적립(?!금)|적립금액|잔[액여]|보유|가용|누적|가능/],
   [
     'other',
     /(?:받은|현재|금회|발생)포인트|(?:수량|건수|품목수?|상품수)(?:[합소]계)?$|qty/,
@@ -87,8 +92,13 @@ export const PAYMENT_DISCOUNT = createPattern(`
   카드 회원 멤버[십쉽] 통신사 제휴 임직원 card member
 `);
 
+/** A negative row that is a means of payment, even directly below an item. */
+export const PAYMENT_DEDUCTION = createPattern(`
+  사용 결제 상품권 적립금 ^포인트$ ^points?$ voucher gift
+`);
+
 /** A label that stores use both for one item's discount and for the sum. */
 export const GENERIC_DISCOUNT = /^할인금?액$/;
 
 export const FEE_LABEL =
-  /^(?:총|기본|추가)?(?:배송비|배송료|배달비|배달료|배달팁|포장비|(?:delivery|shipping)(?:fee)?)/;
+  /^(?:총|기본|추가)?(?:배송비|배송료|배달비|배달료|배달팁|배달요금|포장비|(?:delivery|shipping)(?:fee)?)/;

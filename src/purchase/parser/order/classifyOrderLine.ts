@@ -2,8 +2,11 @@ import { MAX_AMOUNT } from '../../../limits';
 import type { Line } from '../entries';
 import {
   ACTIVE_STATUS,
+  ADVERT_HEADING,
   CANCELLED_STATUS,
   INLINE_DECOYS,
+  NOTICE,
+  OFFER_SUFFIX,
   PRICE_LABELS,
   SCREEN_CONTROLS,
   SOLD_OUT,
@@ -17,11 +20,20 @@ import { extractLetters, removeSpaces } from '../text/compareText';
  * - `price`: has a price, and perhaps a name before it.
  * - `labelled`: a total, fee or discount.
  * - `status`: a delivery status.
- * - `control`: a heading, button, badge or notice.
+ * - `control`: a heading, button or badge.
+ * - `notice`: a sentence.
+ * - `advert`: the heading of recommended products.
  * - `detail`: has no words, but perhaps a quantity or a cancellation mark.
  */
 export type OrderLineType =
-  'price' | 'labelled' | 'status' | 'control' | 'detail' | 'text';
+  | 'price'
+  | 'labelled'
+  | 'status'
+  | 'control'
+  | 'notice'
+  | 'advert'
+  | 'detail'
+  | 'text';
 
 export type Cancellation = 'cancelled' | 'soldOut';
 
@@ -55,18 +67,19 @@ function splitPrices(
 ): Pick<OrderLine, 'text' | 'prices' | 'quantity'> & { suffix: string } {
   const prices: number[] = [];
   let prefix = text;
-  let suffix = '';
+  let suffixIndex = text.length;
   PRICE.lastIndex = 0;
   for (let match = PRICE.exec(text); match; match = PRICE.exec(text)) {
     const price = getCapturedNumber(match) ?? 0;
     if (price <= MAX_AMOUNT) {
       if (prices.length === 0) {
         prefix = text.slice(0, match.index + match[0].search(/[\d₩]/));
+        suffixIndex = PRICE.lastIndex;
       }
       prices.push(price);
-      suffix = text.slice(PRICE.lastIndex);
     }
   }
+  const suffix = text.slice(suffixIndex).replace(PRICE, '');
   const pattern = prices.length > 0 ? QUANTITY_BEFORE_PRICE : QUANTITY_LINE;
   const trailingQuantity = getCapturedNumber(QUANTITY_AFTER_PRICE.exec(suffix));
   const quantity = trailingQuantity ?? getCapturedNumber(pattern.exec(prefix));
@@ -96,19 +109,21 @@ function classifyText(
     return 'labelled';
   }
   // Buttons and a status may share the row of a price.
-  if (
-    hasPrice &&
-    letters === '' &&
-    !/^ ?(?:이상|할인|쿠폰|결제|주문|구매|더)/.test(suffix)
-  ) {
+  if (hasPrice && letters === '' && !OFFER_SUFFIX.test(suffix)) {
     return 'price';
   }
   const compactText = removeSpaces(fullText);
   if (ACTIVE_STATUS.test(compactText)) {
     return 'status';
   }
+  if (ADVERT_HEADING.test(compactText)) {
+    return 'advert';
+  }
   if (SCREEN_CONTROLS.test(compactText) || ADDRESS.test(fullText)) {
     return 'control';
+  }
+  if (NOTICE.test(compactText)) {
+    return hasPrice ? 'control' : 'notice';
   }
   if (hasPrice) {
     return letters === '' ? 'control' : 'price';

@@ -1,7 +1,11 @@
-import type { SummaryRow } from '../entries';
+import { isTotalRow, type SummaryRow } from '../entries';
 import { readSummaryRow } from '../readSummaryRow';
-import { extractLetters } from '../text/compareText';
 import type { Cancellation, OrderLine } from './classifyOrderLine';
+import { hasInlineName, isBarePrice } from './classifyOrderLines';
+
+const PRICE_WITH_QUANTITY = /원[^가-힣\d]*\d+개/;
+/** Either a button or the item's status. */
+const CANCEL_WORDING = /주문 ?취소$/;
 
 /** The lines of one product, top to bottom. */
 export interface ItemBlock {
@@ -12,43 +16,67 @@ export interface ItemBlock {
   quantity: number | null;
   /** A mark on the product itself. */
   cancellation: Cancellation | null;
-  /** True when the mark is between two products and may belong to either. */
+  /** True when a nearby mark may or may not cancel this product. */
   isMarkAmbiguous: boolean;
   /** True below a cancellation heading, until the next status. */
   isInCancelledGroup: boolean;
+  /** True below the totals or an advert heading, until the next status. */
+  isAfterOrder: boolean;
 }
 
-function createBlock(): ItemBlock {
+export interface OrderGroups {
+  blocks: ItemBlock[];
+  summaryRows: SummaryRow[];
+}
+
+interface GroupingState extends OrderGroups {
+  /** The last element of `blocks`. */
+  block: ItemBlock;
+  /** The labels of the discounts that were found between products. */
+  itemDiscountNames: Set<string>;
+}
+
+function createBlock(previous?: ItemBlock): ItemBlock {
+  const isPreviousEmpty =
+    previous && previous.priceLines.length + previous.textLines.length === 0;
   return {
     textLines: [],
     priceLines: [],
     discountRows: [],
     quantity: null,
-    cancellation: null,
+    cancellation: isPreviousEmpty ? previous.cancellation : null,
     isMarkAmbiguous: false,
-    isInCancelledGroup: false,
+    isInCancelledGroup: previous?.isInCancelledGroup ?? false,
+    isAfterOrder: previous?.isAfterOrder ?? false,
   };
 }
 
-function hasInlineName({ type, text }: OrderLine): boolean {
-  return type === 'price' && extractLetters(text) !== '';
+function startBlock(state: GroupingState): void {
+  state.block = createBlock(state.block);
+  state.blocks.push(state.block);
+}
+
+function hasPrice({ block }: GroupingState): boolean {
+  return block.priceLines.length > 0;
 }
 
 /** True when names share the row of their price, instead of being above it. */
 function detectInlineLayout(lines: readonly OrderLine[]): boolean {
   const contentLines = lines.filter(line => line.type !== 'detail');
-  let balance = 0;
-  let hasBarePrice = false;
-  contentLines.forEach((line, index) => {
-    if (line.type === 'price' && contentLines[index - 1]?.type === 'text') {
-      balance--;
-      hasBarePrice ||=
-        !hasInlineName(line) || /원\W*\d+개/.test(line.line.text);
-    } else if (hasInlineName(line)) {
-      balance++;
-    }
-  });
-  return !hasBarePrice || balance >= 0;
+  const isBelowText = (index: number): boolean =>
+    contentLines[index - 1]?.type === 'text';
+  const stackedLines = contentLines.filter(
+    (line, index) => line.type === 'price' && isBelowText(index),
+  );
+  const inlineLines = contentLines.filter(
+    (line, index) => hasInlineName(line) && !isBelowText(index),
+  );
+  return (
+    inlineLines.length >= stackedLines.length ||
+    !stackedLines.some(
+      line => isBarePrice(line) || PRICE_WITH_QUANTITY.test(line.line.text),
+    )
+  );
 }
 
 /** True when each product's status is printed below its price. */
@@ -58,94 +86,124 @@ function detectTrailingStatus(lines: readonly OrderLine[]): boolean {
       line.type === 'detail' && line.cancellation ? 'status' : line.type,
     )
     .filter(type => type === 'status' || type === 'price');
-  return types[0] === 'price' && types[types.length - 1] === 'status';
+  const statusCount = types.filter(type => type === 'status').length;
+  return (
+    types[0] === 'price' &&
+    types[types.length - 1] === 'status' &&
+    statusCount * 2 >= types.length
+  );
+}
+
+function addTextLine(state: GroupingState, line: OrderLine): void {
+  if (hasPrice(state)) {
+    startBlock(state);
+  }
+  state.block.textLines.push(line);
+}
+
+function addPriceLine(
+  state: GroupingState,
+  line: OrderLine,
+  isInlineLayout: boolean,
+): void {
+  const lacksName = hasPrice(state) || state.block.textLines.length === 0;
+  // Otherwise, the text before a price is on the product's thumbnail.
+  if (hasInlineName(line) && (isInlineLayout || lacksName)) {
+    addTextLine(state, line);
+  }
+  state.block.priceLines.push(line);
+  state.block.quantity = line.quantity ?? state.block.quantity;
+}
+
+function addSummaryRow(
+  state: GroupingState,
+  row: SummaryRow | null,
+  isAbovePrice: boolean,
+): void {
+  if (
+    row?.role === 'discount' &&
+    hasPrice(state) &&
+    (isAbovePrice || state.itemDiscountNames.has(row.name))
+  ) {
+    state.itemDiscountNames.add(row.name);
+    state.block.discountRows.push(row);
+    return;
+  }
+  startBlock(state);
+  if (row) {
+    state.summaryRows.push(row);
+  }
+}
+
+function addDetailLine(
+  state: GroupingState,
+  line: OrderLine,
+  precedesProduct: boolean,
+): void {
+  if (line.cancellation && hasPrice(state) && precedesProduct) {
+    state.block.isMarkAmbiguous = true;
+    startBlock(state);
+    state.block.isMarkAmbiguous = true;
+  } else if (state.block.textLines.length > 0) {
+    state.block.quantity ??= line.quantity;
+  }
+}
+
+function addSeparator(
+  state: GroupingState,
+  line: OrderLine,
+  next: OrderLine | undefined,
+): void {
+  const isBetweenNameAndPrice = !hasPrice(state) && isBarePrice(next);
+  if (!isBetweenNameAndPrice) {
+    startBlock(state);
+  }
+  const { block } = state;
+  if (line.type === 'status') {
+    block.cancellation = null;
+    block.isInCancelledGroup = false;
+    block.isAfterOrder = false;
+  }
+  block.isAfterOrder ||= line.type === 'advert';
 }
 
 /** Splits a screen into product blocks and summary rows. */
-export function groupOrderLines(lines: readonly OrderLine[]): {
-  blocks: ItemBlock[];
-  summaryRows: SummaryRow[];
-} {
+export function groupOrderLines(lines: readonly OrderLine[]): OrderGroups {
   const isInlineLayout = detectInlineLayout(lines);
   const hasTrailingStatus = detectTrailingStatus(lines);
-  const summaryRows: SummaryRow[] = [];
-  let block = createBlock();
-  const blocks = [block];
-  let isInCancelledGroup = false;
-  const lastPriceIndex = lines.map(line => line.type).lastIndexOf('price');
-  const itemDiscountNames = new Set(['']);
-
-  const startBlock = (): void => {
-    const previous = block;
-    block = createBlock();
-    blocks.push(block);
-    if (previous.priceLines.length + previous.textLines.length === 0) {
-      block.cancellation = previous.cancellation;
-    }
+  const types = lines.map(line => line.type);
+  const firstPriceIndex = types.indexOf('price');
+  const lastPriceIndex = types.lastIndexOf('price');
+  const block = createBlock();
+  const state: GroupingState = {
+    block,
+    blocks: [block],
+    summaryRows: [],
+    itemDiscountNames: new Set(),
   };
-
   lines.forEach((line, index) => {
-    const hasPrice = block.priceLines.length > 0;
-    if (line.type === 'labelled') {
-      const row = readSummaryRow(line.line);
-      const isItemDiscount =
-        row?.role === 'discount' &&
-        hasPrice &&
-        (index < lastPriceIndex || itemDiscountNames.has(row.name));
-      if (isItemDiscount) {
-        itemDiscountNames.add(row.name);
-        block.discountRows.push(row);
-      } else {
-        summaryRows.push(...(row ? [row] : []));
-        startBlock();
-      }
-      return;
-    }
-    if (line.type === 'status' || line.type === 'control') {
-      const isInsideBlock =
-        !hasPrice &&
-        lines[index + 1]?.type === 'price' &&
-        !hasInlineName(lines[index + 1]);
-      if (!isInsideBlock) {
-        startBlock();
-      }
-      if (line.type === 'status') {
-        isInCancelledGroup = false;
-        block.cancellation = null;
-      }
-    } else if (line.type === 'text') {
-      if (hasPrice) {
-        startBlock();
-      }
-      block.textLines.push(line);
+    const next = lines[index + 1];
+    state.block.isMarkAmbiguous ||= CANCEL_WORDING.test(line.line.text);
+    if (line.type === 'text') {
+      addTextLine(state, line);
     } else if (line.type === 'price') {
-      if (
-        hasInlineName(line) &&
-        (isInlineLayout || hasPrice || block.textLines.length === 0)
-      ) {
-        if (hasPrice) {
-          startBlock();
-        }
-        block.textLines.push(line);
-      }
-      block.priceLines.push(line);
-      block.quantity = line.quantity ?? block.quantity;
-      block.isInCancelledGroup = isInCancelledGroup;
-    } else if (line.cancellation && hasPrice && !hasTrailingStatus) {
-      const next = lines[index + 1];
-      if (next && (next.type === 'text' || hasInlineName(next))) {
-        block.isMarkAmbiguous = true;
-        startBlock();
-        block.isMarkAmbiguous = true;
-      }
-    } else if (block.textLines.length > 0) {
-      block.quantity ??= line.quantity;
+      addPriceLine(state, line, isInlineLayout);
+    } else if (line.type === 'labelled') {
+      const row = readSummaryRow(line.line);
+      addSummaryRow(state, row, index < lastPriceIndex);
+      state.block.isAfterOrder ||=
+        row !== null && isTotalRow(row) && index > firstPriceIndex;
+    } else if (line.type === 'detail') {
+      const precedesProduct = next?.type === 'text' || hasInlineName(next);
+      addDetailLine(state, line, precedesProduct && !hasTrailingStatus);
+    } else {
+      addSeparator(state, line, next);
     }
-    if (line.cancellation) {
-      block.cancellation = line.cancellation;
-      isInCancelledGroup ||=
-        line.cancellation === 'cancelled' && block.textLines.length === 0;
+    if (line.cancellation && line.type !== 'labelled') {
+      state.block.cancellation = line.cancellation;
+      state.block.isInCancelledGroup ||=
+        line.cancellation === 'cancelled' && state.block.textLines.length === 0;
     }
   });
-  return { blocks, summaryRows };
+  return state;
 }

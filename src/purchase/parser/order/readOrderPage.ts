@@ -8,7 +8,7 @@ import {
 } from '../entries';
 import { STORAGE_BADGE } from '../keywords/orderKeywords';
 import { removeSpaces } from '../text/compareText';
-import { classifyOrderLine, type OrderLine } from './classifyOrderLine';
+import { classifyOrderLines } from './classifyOrderLines';
 import { groupOrderLines, type ItemBlock } from './groupOrderLines';
 import { selectItemName } from './selectItemName';
 
@@ -17,33 +17,6 @@ export type PriceBasis = 'unit' | 'line' | 'unknown';
 
 /** `2개 (1,980원)` at the end of an option row. */
 const OPTION_PRICE = /(?:(\d)개)?\((\d{1,3}(?:,\d{3})?)원\)$/;
-
-/** Classifies the lines, joining a label with an amount on the line below. */
-function classifyLines(lines: readonly Line[]): OrderLine[] {
-  const result: OrderLine[] = [];
-  lines.map(classifyOrderLine).forEach(current => {
-    const previous = result[result.length - 1];
-    const isSplitRow =
-      previous?.type === 'labelled' &&
-      !/\d|무료/.test(previous.line.text) &&
-      current.prices.length > 0 &&
-      /^[-+]?$/.test(current.text);
-    if (!isSplitRow) {
-      result.push(current);
-    } else if (
-      result[result.length - 2]?.type === 'text' &&
-      /할인|쿠폰/.test(previous.text) &&
-      current.text === ''
-    ) {
-      // A promotion badge between a name and its price.
-      result[result.length - 1] = current;
-    } else {
-      const text = `${previous.line.text} ${current.line.text}`;
-      result[result.length - 1] = classifyOrderLine({ ...current.line, text });
-    }
-  });
-  return result;
-}
 
 function getBlockName(block: ItemBlock): string {
   return selectItemName(block.textLines.map(line => line.text));
@@ -84,7 +57,7 @@ function readPrice(block: ItemBlock, priceBasis: PriceBasis): Entry | null {
   // On one row, a price of twice the other is a 50% discount.
   const lastPrices = priceLines[priceLines.length - 1]?.prices ?? [];
   const hasProductForm = priceLines.some(({ line }) =>
-    /원 ?[x×*] ?\d|원\W*\d+개 \d/i.test(line.text),
+    /원 ?[x×*] ?\d|원[ ·|/]*\d+개? \d/i.test(line.text),
   );
   if (
     lastPrices.includes(product) &&
@@ -149,11 +122,16 @@ export function readOrderPage(
   lines: readonly Line[],
   priceBasis: PriceBasis,
 ): Page {
-  const { blocks, summaryRows } = groupOrderLines(classifyLines(lines));
+  const { blocks, summaryRows } = groupOrderLines(classifyOrderLines(lines));
   const entries = blocks.flatMap(block => {
     const entry = readPrice(block, priceBasis);
     if (!entry) {
       return [];
+    }
+    if (block.isAfterOrder && block.quantity === null) {
+      return addAlternative({ ...entry, kind: 'noise' }, 'strayRow', {
+        kind: 'item',
+      });
     }
     const discounts = block.discountRows.map(({ line, name, amount }) =>
       addAlternative(
@@ -168,8 +146,12 @@ export function readOrderPage(
         { kind: 'noise' },
       ),
     );
+    const item =
+      block.quantity === null
+        ? addAlternative(entry, 'misread', { kind: 'cancelled' })
+        : entry;
     return [
-      applyCancellation(entry, block, priceBasis === 'unit'),
+      applyCancellation(item, block, priceBasis === 'unit'),
       ...discounts,
     ];
   });

@@ -7,7 +7,7 @@ const MAX_BLOCK_LINE_COUNT = 6;
 const MAX_NAME_LINE_COUNT = 3;
 /** In Latin character widths. A shorter line does not wrap. */
 const MIN_WRAPPED_WIDTH = 28;
-const MIN_REPEATED_RATIO = 0.6;
+const MIN_REPEATED_RATIO = 0.5;
 
 function getDisplayWidth(text: string): number {
   return text.length + text.replace(/[^가-힣]/g, '').length;

@@ -10,6 +10,8 @@ import { extractLetters, removeSpaces } from '../text/compareText';
 import { readColumns, type Columns } from './readColumns';
 
 const MAX_SPLIT_LINE_COUNT = 3;
+/** The code of a weighed item, printed in groups of five digits. */
+const SCALE_CODE = /\d{5} \d{5} \d{5}/;
 
 /**
  * - `priced`: ends in an amount, with or without a name.
@@ -101,7 +103,10 @@ function classifyRow(row: UnclassifiedRow): PaperRow {
   if (!isAmountCertain && !isNegative && isMetadata(line.text)) {
     return createRow('metadata');
   }
-  if (!containsName(columns?.label ?? line.text)) {
+  if (
+    !containsName(columns?.label ?? line.text) ||
+    SCALE_CODE.test(line.text)
+  ) {
     return createRow(columns && containsPrice(columns) ? 'priced' : 'code');
   }
   const hasAmount =

@@ -6,36 +6,44 @@ const CODES =
   /(?:\b[A-Z]{1,3})?\d{8,}|(?:^| )\*?\d{6,7}(?= |$)|\[ ?[\d,. ]{3,}원?\]/g;
 const POINT_MARK = /^P(?: |(?=[가-힣([]))/;
 
+const PADDED_NUMBER = /^(0\d\d?)(?!\d)/;
+/** Three digits, perhaps after stray marks; two digits; and unpadded numbers. */
+const ROW_NUMBER_PATTERNS = [
+  /^(?:.{0,8}[ [(](?=0\d\d ))?([\dOD]{2}\d)[.)]?/,
+  /^([\dOD]\d|\d{3}(?= ))(?!\d )[.)]?/,
+  /^(\d{1,3})(?:[.)](?!\d)| |(?=\*))/,
+];
+
 function isProduct({ kind }: Entry): boolean {
   return kind !== 'discount' && kind !== 'noise';
-}
-
-/** Returns the pattern of the receipt's row numbers, or null when it has none. */
-function detectRowNumberPattern(names: readonly string[]): RegExp | null {
-  const patterns = [
-    /^(?:.{0,8} (?=0\d\d ))?([0OD][\dOD]\d)[.)]?/,
-    /^([\dOD]\d)[.)]?/,
-    /^(\d{1,3})(?:[.)](?!\d)| |(?=\*))/,
-  ];
-  const scores = patterns.map(pattern => {
-    const numbers = names.map(name => readRowNumber(name, pattern));
-    const sequenceCount = numbers.filter(
-      (number, index) =>
-        number === numbers[index - 1] + 1 ||
-        number === numbers[index + 1] - 1 ||
-        (number > 0 &&
-          /^0\d\d?(?!\d)/.exec(names[index])?.[0] ===
-            pattern.exec(names[index])?.[1]),
-    ).length;
-    return sequenceCount * 3 > names.length ? sequenceCount : 0;
-  });
-  const bestScore = Math.max(...scores);
-  return bestScore > 0 ? patterns[scores.indexOf(bestScore)] : null;
 }
 
 /** Returns NaN when `name` has no row number. */
 function readRowNumber(name: string, pattern: RegExp): number {
   return Number(pattern.exec(name)?.[1].replace(/[OD]/g, '0'));
+}
+
+/** Counts the names whose number is zero-padded or continues a neighbour's. */
+function countNumberedNames(names: readonly string[], pattern: RegExp): number {
+  const numbers = names.map(name => readRowNumber(name, pattern));
+  return numbers.filter(
+    (number, index) =>
+      number === numbers[index - 1] + 1 ||
+      number === numbers[index + 1] - 1 ||
+      (number > 0 && number === readRowNumber(names[index], PADDED_NUMBER)),
+  ).length;
+}
+
+/** Returns the pattern of the receipt's row numbers, or null when it has none. */
+function detectRowNumberPattern(names: readonly string[]): RegExp | null {
+  const counts = ROW_NUMBER_PATTERNS.map(pattern =>
+    countNumberedNames(names, pattern),
+  );
+  const bestCount = Math.max(...counts);
+  const minRatio = names.some(name => PADDED_NUMBER.test(name)) ? 0.25 : 0.5;
+  return bestCount > minRatio * names.length
+    ? ROW_NUMBER_PATTERNS[counts.indexOf(bestCount)]
+    : null;
 }
 
 /** Strips row numbers, codes, tax marks and point marks from every name. */

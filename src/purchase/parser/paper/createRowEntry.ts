@@ -64,10 +64,9 @@ export function createRowEntry(
     amount: columns.amount,
     quantity: columns.quantity,
     confidence: columns.confidence,
-    alternatives: columns.alternativeAmounts.map(amount => ({
-      cause: 'misread',
-      reading: { amount },
-    })),
+    alternatives: columns.alternative
+      ? [{ cause: 'misread', reading: columns.alternative }]
+      : [],
   });
   if (VOID_WORDS.test(name)) {
     const voidEntry = { ...entry, name: name.replace(VOID_WORDS, '') };

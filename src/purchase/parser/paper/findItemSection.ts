@@ -1,5 +1,6 @@
 import {
   GENERIC_DISCOUNT,
+  PAYMENT_DEDUCTION,
   PAYMENT_DISCOUNT,
   RECEIPT_DISCOUNT,
 } from '../keywords/summaryKeywords';
@@ -22,14 +23,18 @@ function isTableRow({ type, columns }: PaperRow): boolean {
   );
 }
 
-export function isDiscountRow({ type, role, columns }: PaperRow): boolean {
-  const isNegative = columns?.amountToken.isNegative ?? false;
-  const canBeDiscount =
-    type === 'priced' ||
-    role === 'points' ||
-    role === 'tender' ||
-    role === 'other';
-  return role === 'discount' || (isNegative && canBeDiscount);
+export function isDiscountRow({
+  type,
+  role,
+  columns,
+  line,
+}: PaperRow): boolean {
+  if (role === 'discount' || !columns?.amountToken.isNegative) {
+    return role === 'discount';
+  }
+  return role === 'points' || role === 'tender' || role === 'other'
+    ? !PAYMENT_DEDUCTION.test(normalizeLabel(line.text))
+    : type === 'priced';
 }
 
 function isTotalsRow(row: PaperRow): boolean {

@@ -80,7 +80,7 @@ function appendNameRow(pendingName: string, text: string): string {
   const name = text.replace(GIFT_SUFFIX, '');
   const isContinuation =
     ROW_NUMBER.test(pendingName) &&
-    !/^\W*\d\d/.test(name) &&
+    !/^[^가-힣\w]*\d\d/.test(name) &&
     !ROW_NUMBER.test(name);
   return isContinuation ? `${pendingName} ${name}` : name;
 }

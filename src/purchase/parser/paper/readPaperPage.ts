@@ -1,4 +1,5 @@
 import {
+  addAlternative,
   getSignedAmount,
   isTotalRow,
   type Bill,
@@ -7,15 +8,18 @@ import {
   type Page,
   type SummaryRow,
 } from '../entries';
+import { LABEL_REMNANT } from '../keywords/summaryKeywords';
 import { matchesTotal, sumBy } from '../numbers';
 import { readSummaryRow } from '../readSummaryRow';
 import { extractLetters } from '../text/compareText';
+import { trimName } from '../text/trimName';
 import { classifyRows, type PaperRow } from './classifyRows';
 import { findItemSection } from './findItemSection';
 import { readItemRows } from './readItemRows';
 
 /** The most rows that a totals block prints above its first readable label. */
 const MAX_UNLABELLED_ROW_COUNT = 8;
+const MIN_TOTAL = 100;
 
 function readSummaryRows(rows: readonly PaperRow[]): SummaryRow[] {
   return rows
@@ -23,50 +27,88 @@ function readSummaryRows(rows: readonly PaperRow[]): SummaryRow[] {
     .flatMap(row => readSummaryRow(row.line) ?? []);
 }
 
-function mayBeTotal({ name, confidence }: Entry): boolean {
-  return (
-    confidence === 'doubtful' || /^$|^[합총]|[계액]$/.test(extractLetters(name))
-  );
+function resemblesLabel({ name }: Entry): boolean {
+  return LABEL_REMNANT.test(extractLetters(name));
 }
 
-/**
- * Finds a totals block whose labels are unreadable: trailing rows with one
- * number each, where the entries above them sum to one of the amounts below.
- */
-function separateUnlabelledTotals(bill: Bill, rows: readonly PaperRow[]): Bill {
-  const { entries, summaryRows } = bill;
+/** Returns the index of the first trailing entry that may be a row of the totals. */
+function findTailIndex(
+  entries: readonly Entry[],
+  rows: readonly PaperRow[],
+): number {
   const singleNumberLines = new Set(
     rows.filter(row => row.columns?.columnCount === 1).map(row => row.line),
   );
-  const totals = summaryRows.filter(isTotalRow);
-  const minCount = Math.max(1, entries.length - MAX_UNLABELLED_ROW_COUNT);
-  for (let count = entries.length; count >= minCount; count--) {
-    const items = entries.slice(0, count);
-    const tail = entries.slice(count);
-    if (
-      tail.some(entry => entry.confidence === 'confirmed' || !mayBeTotal(entry))
-    ) {
-      break;
-    }
-    const sum = sumBy(items, getSignedAmount);
-    const total = tail.find(
-      entry =>
-        singleNumberLines.has(entry.line) && matchesTotal(sum, entry.amount),
-    );
-    const isLabelled = totals.some(row => matchesTotal(sum, row.amount));
-    if (isLabelled || (total && (count > 1 || totals.length === 0))) {
-      const tailRows = tail.flatMap(entry => readSummaryRow(entry.line) ?? []);
-      return {
-        entries: items,
-        summaryRows: tailRows
-          .map((row): SummaryRow =>
-            row.line === total?.line ? { ...row, role: 'subtotal' } : row,
-          )
-          .concat(summaryRows),
-      };
+  const minIndex = Math.max(1, entries.length - MAX_UNLABELLED_ROW_COUNT);
+  let tailIndex = entries.length;
+  for (let index = entries.length - 1; index >= minIndex; index--) {
+    const entry = entries[index];
+    const isItemCount =
+      entry.amount < MIN_TOTAL && entry.confidence === 'doubtful';
+    const mayBeTotal =
+      singleNumberLines.has(entry.line) &&
+      (entry.confidence === 'doubtful' || resemblesLabel(entry));
+    if (entry.kind !== 'discount') {
+      if (!isItemCount && !mayBeTotal) {
+        break;
+      }
+      tailIndex = index;
     }
   }
-  return bill;
+  return tailIndex;
+}
+
+/** Moves the entries from `index` on into the totals block. */
+function moveToTotals(
+  { entries, summaryRows }: Bill,
+  index: number,
+  total?: Entry,
+): Bill {
+  const tail = entries.slice(index);
+  const tailRows = tail.map(({ line, name, amount, kind }): SummaryRow => ({
+    line,
+    name: trimName(name),
+    amount,
+    role: kind === 'discount' ? kind : 'unknown',
+    ...(line === total?.line && { role: 'subtotal' }),
+  }));
+  const hiddenEntries = tail
+    .filter(entry => !total && entry.kind === 'item')
+    .map(entry =>
+      addAlternative({ ...entry, kind: 'noise', alternatives: [] }, 'misread', {
+        kind: 'item',
+      }),
+    );
+  return {
+    entries: entries.slice(0, index).concat(hiddenEntries),
+    summaryRows: tailRows.concat(summaryRows),
+  };
+}
+
+/**
+ * Finds rows of the totals block whose labels are unreadable: trailing rows
+ * with one number, preferably where the entries above sum to an amount below.
+ */
+function separateUnlabelledTotals(bill: Bill, rows: readonly PaperRow[]): Bill {
+  const { entries } = bill;
+  const totals = bill.summaryRows.filter(isTotalRow);
+  const tailIndex = findTailIndex(entries, rows);
+  for (let index = entries.length; index >= tailIndex; index--) {
+    const sum = sumBy(entries.slice(0, index), getSignedAmount);
+    const total = entries
+      .slice(index)
+      .find(
+        entry => entry.kind !== 'discount' && matchesTotal(sum, entry.amount),
+      );
+    if (total || totals.some(row => matchesTotal(sum, row.amount))) {
+      return moveToTotals(bill, index, total);
+    }
+  }
+  const labelIndex = entries.findIndex(
+    (entry, index) =>
+      index >= tailIndex && entry.kind !== 'discount' && resemblesLabel(entry),
+  );
+  return labelIndex === -1 ? bill : moveToTotals(bill, labelIndex);
 }
 
 /** Reads one image of a till receipt or an e-receipt. */

@@ -20,14 +20,15 @@ export interface Correction {
   difference: number;
 }
 
-function createCorrection(changes: Change[]): Correction {
-  const difference = sumBy(
-    changes,
-    ({ entry, alternative }) =>
-      getSignedAmount({ ...entry, ...alternative.reading }) -
-      getSignedAmount(entry),
+function calculateDifference({ entry, alternative }: Change): number {
+  return (
+    getSignedAmount({ ...entry, ...alternative.reading }) -
+    getSignedAmount(entry)
   );
-  return { changes, difference };
+}
+
+function createCorrection(changes: Change[]): Correction {
+  return { changes, difference: sumBy(changes, calculateDifference) };
 }
 
 /** Lists each cause's alternatives together, then each alternative alone. */
@@ -46,6 +47,12 @@ export function listCorrections(entries: readonly Entry[]): Correction[] {
     .concat(changes.map(change => [change]))
     .map(createCorrection)
     .filter(correction => correction.difference !== 0);
+}
+
+export function keepsDiscounts({ changes }: Correction): boolean {
+  return changes.every(
+    change => change.alternative.cause !== 'includedDiscount',
+  );
 }
 
 /** Lists the combinations of two corrections that change different entries. */
@@ -70,29 +77,54 @@ export function listCorrectionPairs(
   });
 }
 
+/** True when the change contradicts a clear reading, so that a match may be a coincidence. */
+function overridesText({ entry, alternative: { cause } }: Change): boolean {
+  return (
+    cause === 'misread' ||
+    cause === 'falseOverlap' ||
+    (cause === 'includedDiscount' && entry.confidence !== 'doubtful')
+  );
+}
+
 /**
- * Returns the entries after a correction that makes them match a total. An
- * exact match confirms doubtful entries, unless it was needed to repair a misread.
+ * Returns the entries after a correction that makes them match a total. An exact
+ * match confirms the other doubtful entries, except those with an alternative
+ * that would have matched as well.
  */
 export function applyCorrection(
   entries: readonly Entry[],
-  { changes }: Correction,
+  { changes, difference }: Correction,
   isExactMatch: boolean,
 ): Entry[] {
   const alternatives = new Map(
     changes.map(change => [change.entry, change.alternative]),
   );
-  const hasRepair = changes.some(
-    change => change.alternative.cause === 'misread',
+  const competingEntries = new Set(
+    entries.filter(
+      entry =>
+        difference !== 0 &&
+        !alternatives.has(entry) &&
+        entry.alternatives.some(
+          alternative =>
+            calculateDifference({ entry, alternative }) === difference,
+        ),
+    ),
   );
   return entries.map(entry => {
     const alternative = alternatives.get(entry);
     if (alternative) {
-      const confidence =
-        alternative.cause === 'misread' ? 'repaired' : 'confirmed';
-      return { ...entry, ...alternative.reading, confidence };
+      const isRepair =
+        overridesText({ entry, alternative }) || competingEntries.size > 0;
+      return {
+        ...entry,
+        ...alternative.reading,
+        confidence: isRepair ? 'repaired' : 'confirmed',
+      };
     }
-    return entry.confidence === 'doubtful' && isExactMatch && !hasRepair
+    if (competingEntries.has(entry)) {
+      return { ...entry, confidence: 'doubtful' };
+    }
+    return entry.confidence === 'doubtful' && isExactMatch
       ? { ...entry, confidence: 'confirmed' }
       : entry;
   });

@@ -6,10 +6,16 @@ import {
   type SummaryRow,
 } from '../entries';
 import { matchesTotal, ROUNDING_UNIT, sumBy } from '../numbers';
+import {
+  isTendered,
+  listPaidRows,
+  selectRows,
+  sumAmounts,
+  sumItemDiscounts,
+} from './printedTotals';
 
 /** Bounds the subsets of deductions to 2^7. */
 const MAX_DEDUCTION_COUNT = 7;
-const MAX_ROWS_PER_ROLE = 4;
 
 /** One way in which the totals block can follow from the entries. */
 export interface Settlement {
@@ -21,29 +27,8 @@ export interface Settlement {
   discountRows: SummaryRow[];
 }
 
-export function selectRows(
-  { summaryRows }: Bill,
-  role: SummaryRole,
-): SummaryRow[] {
-  return summaryRows
-    .filter(row => row.role === role)
-    .slice(0, MAX_ROWS_PER_ROLE);
-}
-
-export function sumAmounts(rows: readonly { amount: number }[]): number {
-  return sumBy(rows, row => row.amount);
-}
-
-export function sumItemDiscounts({ entries }: Bill): number {
-  return sumAmounts(
-    entries.filter(entry => entry.kind === 'discount' && !entry.isFee),
-  );
-}
-
 /** Returns the sums that the entries can have when they agree with `subtotal`. */
-export function createSubtotalConverter(
-  bill: Bill,
-): (subtotal: number) => number[] {
+function createSubtotalConverter(bill: Bill): (subtotal: number) => number[] {
   const itemDiscount = sumItemDiscounts(bill);
   const fee = sumBy(
     bill.entries.filter(entry => entry.isFee),
@@ -60,6 +45,10 @@ export function createSubtotalConverter(
     );
 }
 
+function createPlainSettlement(amount: number): Settlement {
+  return { expectedSum: amount, paidTotal: amount, discountRows: [] };
+}
+
 /** Returns every subset, smallest first. */
 function listSubsets(rows: readonly SummaryRow[]): SummaryRow[][] {
   const subsets = rows.reduce<SummaryRow[][]>(
@@ -74,33 +63,6 @@ function listSubsets(rows: readonly SummaryRow[]): SummaryRow[][] {
         first.index - second.index,
     )
     .map(({ subset }) => subset);
-}
-
-/** Returns the rows that can state the amount paid, the most reliable first. */
-export function listPaidRows(bill: Bill): SummaryRow[] {
-  const paidRows = selectRows(bill, 'paid');
-  if (paidRows.length > 0) {
-    return paidRows;
-  }
-  const tenders = selectRows(bill, 'tender').slice(0, 1);
-  const subtotals = selectRows(bill, 'subtotal');
-  const total =
-    subtotals
-      .filter(row =>
-        tenders.every(tender => compareLines(row.line, tender.line) < 0),
-      )
-      .pop() ?? subtotals[0];
-  if (!total) {
-    return tenders;
-  }
-  const hasLaterDiscount = selectRows(bill, 'discount').some(
-    row => compareLines(row.line, total.line) > 0,
-  );
-  if (!hasLaterDiscount) {
-    return [total];
-  }
-  // Cash above the total includes change, so it does not state the price.
-  return tenders.filter(tender => tender.amount <= total.amount);
 }
 
 /**
@@ -163,6 +125,14 @@ export function listPaidSettlements(bill: Bill): Settlement[] {
     .filter(agreesWithSubtotal);
 }
 
+/** Lists the settlement of an image that ends at a total before discounts or fees. */
+export function listGrossSettlements(bill: Bill): Settlement[] {
+  return listPaidRows(bill)
+    .filter(row => row.role === 'subtotal' && !isTendered(bill, row.amount))
+    .flatMap(row => createSubtotalConverter(bill)(row.amount))
+    .map(createPlainSettlement);
+}
+
 /** Lists the settlements in which a discount total exceeds the item discounts. */
 export function listRemainderSettlements(bill: Bill): Settlement[] {
   const itemDiscount = sumItemDiscounts(bill);
@@ -199,4 +169,21 @@ export function listSubtotalSettlements(bill: Bill): Settlement[] {
       discountRows,
     }));
   });
+}
+
+/** Lists the settlements that rely on the tax rows or on a row without a label. */
+export function listUnlabelledSettlements(bill: Bill): Settlement[] {
+  const taxSum = sumAmounts([
+    ...selectRows(bill, 'taxBase'),
+    ...selectRows(bill, 'vat').slice(0, 1),
+  ]);
+  // Deposits are untaxed and have a row of their own.
+  const untaxedAmounts = [
+    0,
+    ...selectRows(bill, 'other').map(row => row.amount),
+  ];
+  return selectRows(bill, 'unknown')
+    .map(row => row.amount)
+    .concat(taxSum > 0 ? untaxedAmounts.map(amount => taxSum + amount) : [])
+    .map(createPlainSettlement);
 }

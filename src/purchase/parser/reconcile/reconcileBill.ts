@@ -1,4 +1,3 @@
-import { MAX_AMOUNT } from '../../../limits';
 import {
   addAlternative,
   getSignedAmount,
@@ -6,23 +5,24 @@ import {
   type Entry,
   type SummaryRow,
 } from '../entries';
-import { ROUNDING_UNIT, sumBy } from '../numbers';
+import { isValidAmount, ROUNDING_UNIT, sumBy } from '../numbers';
 import { differsByOneDigit } from '../text/compareText';
 import {
   applyCorrection,
+  keepsDiscounts,
   listCorrectionPairs,
   listCorrections,
   type Correction,
 } from './corrections';
 import {
-  listPaidRows,
+  listGrossSettlements,
   listPaidSettlements,
   listRemainderSettlements,
   listSubtotalSettlements,
-  selectRows,
-  sumAmounts,
+  listUnlabelledSettlements,
   type Settlement,
 } from './listSettlements';
+import { isTendered, listPaidRows, selectRows } from './printedTotals';
 
 export interface ReconciledBill extends Bill {
   paidTotal: number | null;
@@ -48,7 +48,7 @@ function findSolution(
       .reverse(),
   );
   for (const { expectedSum, paidTotal, discountRows } of settlements) {
-    const isInRange = paidTotal >= 0 && paidTotal <= MAX_AMOUNT;
+    const isInRange = isValidAmount(paidTotal);
     const maxRounding = paidTotal % ROUNDING_UNIT === 0 ? ROUNDING_UNIT - 1 : 0;
     for (let rounding = 0; isInRange && rounding <= maxRounding; rounding++) {
       const correction = correctionsByDifference.get(
@@ -89,31 +89,25 @@ function addRepeatedDiscountReadings(bill: Bill): Entry[] {
 }
 
 /**
- * Returns the amount paid when no settlement explains it. The printed amount is
- * replaced only when the entries and another row agree that it is misread.
+ * Returns the amount paid when no settlement explains it. `derivedTotal` is an
+ * amount on which the entries and another row agree. It replaces the printed
+ * amount only when the payments show that it is misread.
  */
 function choosePaidTotal(
   bill: Bill,
   derivedTotal: number | null,
 ): number | null {
   const [paidRow] = listPaidRows(bill);
-  const sum = sumBy(bill.entries, getSignedAmount);
-  const tenders = selectRows(bill, 'tender').map(row => row.amount);
-  const taxSum = sumAmounts([
-    ...selectRows(bill, 'taxBase'),
-    ...selectRows(bill, 'vat'),
-  ]);
-  if (!paidRow || (paidRow.role === 'subtotal' && derivedTotal !== null)) {
-    return derivedTotal ?? selectRows(bill, 'subtotal')[0]?.amount ?? null;
+  if (!paidRow || derivedTotal === null) {
+    return (
+      derivedTotal ??
+      (paidRow ?? selectRows(bill, 'subtotal')[0])?.amount ??
+      null
+    );
   }
   const isMisread =
-    !tenders.includes(paidRow.amount) &&
-    (tenders.includes(sum) ||
-      (taxSum === sum &&
-        sum <= MAX_AMOUNT &&
-        selectRows(bill, 'discount').length === 0 &&
-        differsByOneDigit(sum, paidRow.amount)));
-  return isMisread ? sum : paidRow.amount;
+    !isTendered(bill, paidRow.amount) && isTendered(bill, derivedTotal);
+  return isMisread ? derivedTotal : paidRow.amount;
 }
 
 /**
@@ -130,12 +124,17 @@ export function reconcileBill(originalBill: Bill): ReconciledBill {
   const paidSettlements = listPaidSettlements(bill);
   const solution =
     findSolution(bill, paidSettlements, NO_CORRECTION) ??
-    findSolution(bill, paidSettlements, corrections) ??
-    findSolution(bill, listRemainderSettlements(bill), NO_CORRECTION, true);
+    findSolution(bill, listGrossSettlements(bill), NO_CORRECTION) ??
+    findSolution(bill, paidSettlements, corrections.filter(keepsDiscounts)) ??
+    findSolution(bill, listRemainderSettlements(bill), NO_CORRECTION, true) ??
+    findSolution(bill, paidSettlements, corrections);
   if (solution) {
     return solution;
   }
-  const subtotalSettlements = listSubtotalSettlements(bill);
+  const subtotalSettlements = [
+    ...listSubtotalSettlements(bill),
+    ...listUnlabelledSettlements(bill),
+  ];
   const subtotalSolution =
     findSolution(bill, subtotalSettlements, NO_CORRECTION, true) ??
     findSolution(bill, subtotalSettlements, corrections, true);

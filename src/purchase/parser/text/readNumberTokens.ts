@@ -24,7 +24,7 @@ type NumberValue = Pick<NumberToken, 'format' | 'value' | 'isMalformed'>;
 
 /** Leading marks, the number, and trailing marks. */
 const MARKED_NUMBER =
-  /^([-*#$₩\\wW_.,:;'"~=@+<]*|\(-)([\dlIL|!OoDSB][\dlI|OoDSB,.']*?)((?:원|won)?[-*#T_.,:;!/|>\])]*)$/;
+  /^([-*#$₩\\wW_.,:;'"`~=@+<?]*|\(-)([\dlIL|!OoDSB\]][\dlI|OoDSB,.']*?)((?:원|won)?[-*#T_.,:;'"`!?/|>{}[\])]*)$/;
 const GROUPED_DIGITS = /^[1-9]\d{0,2}(?:[,.]\d{3})+$/;
 const DIGIT_BY_LOOKALIKE: Readonly<Record<string, string>> = {
   l: '1',
@@ -32,6 +32,7 @@ const DIGIT_BY_LOOKALIKE: Readonly<Record<string, string>> = {
   L: '1',
   '|': '1',
   '!': '1',
+  ']': '1',
   O: '0',
   o: '0',
   D: '0',
@@ -72,7 +73,7 @@ function parseDigits(text: string, hasCurrency: boolean): NumberValue | null {
 }
 
 function parseMeasure(word: string): NumberValue | null {
-  if (/^(?:[x×]\d{1,3}|\d{1,3}(?:[x×]|개|ea))$/i.test(word)) {
+  if (/^(?:[x×]\d{1,3}개?|\d{1,3}(?:[x×]|개|ea))$/i.test(word)) {
     return createValue('count', word);
   }
   const match = /^(\d{1,4}(?:[.,]\d{1,3})?)(k?g)?$/i.exec(word);

@@ -1,0 +1,71 @@
+import type { Line } from '../entries';
+import { classifyLabel } from '../readSummaryRow';
+import { extractLetters } from '../text/compareText';
+import { classifyOrderLine, type OrderLine } from './classifyOrderLine';
+
+export function isBarePrice(line: OrderLine | undefined): boolean {
+  return line?.type === 'price' && extractLetters(line.text) === '';
+}
+
+export function hasInlineName(line: OrderLine | undefined): boolean {
+  return line?.type === 'price' && !isBarePrice(line);
+}
+
+/** Joins each label with an amount on the line below it. */
+function joinSplitLabels(lines: readonly OrderLine[]): OrderLine[] {
+  const result: OrderLine[] = [];
+  lines.forEach(current => {
+    const lastIndex = result.length - 1;
+    const label = result[lastIndex];
+    const isSplitRow =
+      label?.type === 'labelled' &&
+      !/\d(?: ?원|$)|무료/.test(label.line.text) &&
+      current.prices.length > 0 &&
+      /^[-+]?$/.test(current.text);
+    if (!isSplitRow) {
+      result.push(current);
+      return;
+    }
+    const isPromotionBadge =
+      result[lastIndex - 1]?.type === 'text' &&
+      current.text === '' &&
+      classifyLabel(label.text) === 'discount';
+    const text = `${label.line.text} ${current.line.text}`;
+    result[lastIndex] = isPromotionBadge
+      ? current
+      : classifyOrderLine({ ...current.line, text });
+  });
+  return result;
+}
+
+/** True for `상품금액 3,000원` directly below a name and its quantity. */
+function isLabelledPrice(lines: readonly OrderLine[], index: number): boolean {
+  const { type, text, prices } = lines[index];
+  const previous = lines[index - 1];
+  return (
+    type === 'labelled' &&
+    prices.length > 0 &&
+    previous?.type === 'detail' &&
+    previous.quantity !== null &&
+    lines[index - 2]?.type === 'text' &&
+    ['subtotal', 'paid'].includes(classifyLabel(text))
+  );
+}
+
+/** Classifies each line alone, then corrects the types that depend on neighbours. */
+export function classifyOrderLines(lines: readonly Line[]): OrderLine[] {
+  return joinSplitLabels(lines.map(classifyOrderLine)).map(
+    (line, index, allLines) => {
+      if (isLabelledPrice(allLines, index)) {
+        return { ...line, type: 'price', text: '' };
+      }
+      if (line.type !== 'notice') {
+        return line;
+      }
+      const isName =
+        isBarePrice(allLines[index + 1]) &&
+        allLines[index - 1]?.type !== 'text';
+      return { ...line, type: isName ? 'text' : 'control' };
+    },
+  );
+}
