@@ -1,4 +1,4 @@
-import { useFormik, type FormikErrors, type FormikValues } from 'formik';
+import { useFormik, type FormikValues } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { formatFieldError } from '../formatting';
 import type { FieldError } from '../validation/typedInput';
@@ -23,7 +23,7 @@ export interface ValidatedForm<Values> {
   errors: FieldErrors<Values>;
   /** For the footer, because the field at fault may be scrolled out of view. */
   errorSummary: string | null;
-  updateValues(changes: Partial<Values>): Promise<unknown>;
+  updateValues(changes: Partial<Values>): void;
   bindTextField(field: keyof Values & string): TextFieldBinding;
   submitForm(): Promise<void>;
 }
@@ -35,17 +35,19 @@ export function useValidatedForm<Values extends FormikValues>({
   onSubmit,
 }: Options<Values>): ValidatedForm<Values> {
   const { t } = useTranslation();
+  const findErrors = (values: Values): FieldErrors<Values> =>
+    Object.fromEntries(
+      Object.entries(validateValues(values)).filter(([, error]) => error),
+    ) as FieldErrors<Values>;
   const formik = useFormik<Values>({
     initialValues,
     onSubmit,
-    validate: values =>
-      Object.fromEntries(
-        Object.entries(validateValues(values)).filter(([, error]) => error),
-      ) as FormikErrors<Values>,
+    validate: findErrors,
+    // Errors are derived below, in the same render as the change.
+    validateOnChange: false,
   });
-  const errors = (
-    formik.submitCount > 0 ? formik.errors : {}
-  ) as FieldErrors<Values>;
+  const errors: FieldErrors<Values> =
+    formik.submitCount > 0 ? findErrors(formik.values) : {};
 
   return {
     values: formik.values,
@@ -53,8 +55,12 @@ export function useValidatedForm<Values extends FormikValues>({
     errors,
     errorSummary:
       Object.keys(errors).length > 0 ? t('errors.checkFields') : null,
+    // Unlike setValues, this sees a change made earlier in the same tick.
     updateValues: changes =>
-      formik.setValues(values => ({ ...values, ...changes })),
+      formik.setFormikState(state => ({
+        ...state,
+        values: { ...state.values, ...changes },
+      })),
     bindTextField: field => ({
       value: formik.values[field],
       onChangeText: text => formik.setFieldValue(field, text),

@@ -76,7 +76,7 @@ export function usePurchaseForm(
   const {
     values: draft,
     errors,
-    setValues,
+    setFormikState,
     submitCount,
     submitForm,
   } = useFormik<PurchaseDraft>({
@@ -84,17 +84,23 @@ export function usePurchaseForm(
     validate: values => validateDraft(values, riceBowlsPerKg),
     onSubmit,
   });
-  // Validating the whole table on a keystroke is needed only to clear an error.
-  const shouldValidate = errors.rows !== undefined;
 
   const actions = useMemo<DraftActions>(() => {
     const applyChanges = (
       getChanges: (values: PurchaseDraft) => Partial<PurchaseDraft>,
     ): void => {
-      setValues(
-        values => ({ ...values, ...getChanges(values) }),
-        shouldValidate,
-      );
+      // Unlike setValues, this sees a change made earlier in the same tick, such as a blur.
+      setFormikState(state => {
+        const values = { ...state.values, ...getChanges(state.values) };
+        // Validating the whole table on a keystroke is needed only to clear an error.
+        return {
+          ...state,
+          values,
+          errors: state.errors.rows
+            ? validateDraft(values, riceBowlsPerKg)
+            : {},
+        };
+      });
     };
     return {
       updateDraft: changes => applyChanges(() => changes),
@@ -111,7 +117,7 @@ export function usePurchaseForm(
         })),
       setActiveKey,
     };
-  }, [setValues, shouldValidate]);
+  }, [setFormikState, riceBowlsPerKg]);
 
   const addRow = (): string => {
     const lastRow = draft.rows[draft.rows.length - 1];

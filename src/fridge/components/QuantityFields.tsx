@@ -38,7 +38,7 @@ export function QuantityFields({
     : String(derivedShare);
   const isUsed = mealLines.length > 0;
 
-  const handleRiceChange = (isRice: boolean): Promise<unknown> =>
+  const handleRiceChange = (isRice: boolean): void =>
     form.updateValues({
       isRice,
       remainingText: null,

@@ -32,6 +32,7 @@ import {
   createIngredientFormValues,
   toIngredientPayload,
   validateIngredientForm,
+  type IngredientFormValues,
 } from '../ingredientForm';
 
 function IngredientForm(detail: IngredientDetail): ReactElement {
@@ -41,17 +42,7 @@ function IngredientForm(detail: IngredientDetail): ReactElement {
   const form = useValidatedForm({
     initialValues: createIngredientFormValues(ingredient),
     validateValues: values => validateIngredientForm(values, detail),
-    onSubmit: (values): Promise<void> => {
-      const payload = toIngredientPayload(values);
-      return writeAndClose({
-        write: database => updateIngredient(database, ingredient.id, payload),
-        successMessage: t(
-          payload.remainingShare === 0
-            ? 'ingredient.markedUsedUp'
-            : 'common.saved',
-        ),
-      });
-    },
+    onSubmit: saveIngredient,
   });
   const { writeAndClose, deleteAndClose, errorMessage } = useClosingWrite(form);
   const { values } = form;
@@ -61,11 +52,23 @@ function IngredientForm(detail: IngredientDetail): ReactElement {
       ? 0
       : repriceLines(mealLines, toIngredientPayload(values)).length;
 
-  // Submitting the form keeps any other edit that was made before this tap.
-  const handleMarkUsedUp = async (): Promise<void> => {
-    await form.updateValues({ remainingText: '0' });
-    await form.submitForm();
-  };
+  function saveIngredient(savedValues: IngredientFormValues): Promise<void> {
+    const payload = toIngredientPayload(savedValues);
+    return writeAndClose({
+      write: database => updateIngredient(database, ingredient.id, payload),
+      successMessage: t(
+        payload.remainingShare === 0
+          ? 'ingredient.markedUsedUp'
+          : 'common.saved',
+      ),
+    });
+  }
+
+  // Other edits are saved with it; submitting an invalid form shows their errors.
+  const handleMarkUsedUp = (): Promise<void> =>
+    Object.values(errors).some(Boolean)
+      ? form.submitForm()
+      : saveIngredient({ ...values, remainingText: '0' });
 
   const handleDelete = (): Promise<void> =>
     deleteAndClose(
