@@ -21,7 +21,7 @@ export function AppText({
       maxFontSizeMultiplier={2}
       style={[
         styles.text,
-        typography[variant],
+        styles[variant],
         { color: colors[color] },
         isCentered && styles.centered,
         style,
@@ -32,6 +32,7 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
+  ...typography,
   text: { fontVariant: ['tabular-nums'], maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

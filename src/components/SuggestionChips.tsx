@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { formatWon } from '../formatting';
 import { createNameFilter } from '../nameSearch';
 import { Chip } from './Chip';
+import { layout } from './layout';
 
 interface Props<Suggestion> {
   suggestions: readonly Suggestion[];
@@ -11,7 +12,7 @@ interface Props<Suggestion> {
   onSelect(suggestion: Suggestion): void;
 }
 
-const MAX_CHIP_COUNT = 6;
+const MAX_CHIP_COUNT = 4;
 
 /** Earlier names that match `typedName`, each with its last price. */
 export function SuggestionChips<
@@ -27,12 +28,7 @@ export function SuggestionChips<
     .filter(({ name }) => matchesName(name))
     .slice(0, MAX_CHIP_COUNT);
   return matches.length === 0 ? null : (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}
-    >
+    <View style={layout.wrapRow}>
       {matches.map(suggestion => (
         <Chip
           key={suggestion.name}
@@ -43,8 +39,6 @@ export function SuggestionChips<
           onPress={() => onSelect(suggestion)}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
-
-const styles = StyleSheet.create({ chips: { gap: 6 } });

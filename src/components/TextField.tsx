@@ -39,8 +39,9 @@ export interface TextFieldProps extends Omit<
   style?: StyleProp<ViewStyle>;
 }
 
-/** Fits `10,000,000` and its unit at the default font scale. */
-const INLINE_NUMBER_WIDTH = 140;
+const DIGIT_WIDTH = 9;
+const MIN_DIGIT_COUNT = 7;
+const UNIT_WIDTH = 50;
 
 export function TextField({
   label,
@@ -55,56 +56,76 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const { fontScale } = useWindowDimensions();
-  const isInlineNumber = isLabelHidden && unit !== undefined;
-  return (
+
+  const input = (
     <View
       style={[
-        styles.field,
-        isInlineNumber && { width: INLINE_NUMBER_WIDTH * fontScale },
-        style,
+        styles.box,
+        isFocused && styles.focused,
+        Boolean(errorMessage) && styles.invalid,
       ]}
     >
+      <TextInput
+        aria-label={label}
+        autoCorrect={false}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.textSecondary}
+        returnKeyType="done"
+        multiline={isWrapping}
+        scrollEnabled={!isWrapping}
+        blurOnSubmit
+        style={[styles.input, unit !== undefined && styles.numeric]}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...props}
+      />
+      {unit !== undefined && (
+        <AppText variant="small" color="textSecondary" style={styles.unit}>
+          {unit}
+        </AppText>
+      )}
+    </View>
+  );
+
+  if (isLabelHidden && unit !== undefined) {
+    // A number in a wrapping row: as wide as its digits, with its error on a line of its own.
+    const digitCount = Math.max(MIN_DIGIT_COUNT, props.value.length);
+    const width = (digitCount * DIGIT_WIDTH + UNIT_WIDTH) * fontScale;
+    return (
+      <>
+        <View style={[styles.inlineField, { width }]}>{input}</View>
+        {errorMessage ? (
+          <View style={styles.inlineError}>
+            <FieldErrorText text={errorMessage} />
+          </View>
+        ) : null}
+      </>
+    );
+  }
+
+  return (
+    <View style={[styles.field, style]}>
       {!isLabelHidden && <FieldLabel text={label} />}
-      <View
-        style={[
-          styles.box,
-          isFocused && styles.focused,
-          Boolean(errorMessage) && styles.invalid,
-        ]}
-      >
-        <TextInput
-          aria-label={label}
-          autoCorrect={false}
-          maxFontSizeMultiplier={2}
-          placeholderTextColor={colors.textSecondary}
-          returnKeyType="done"
-          multiline={isWrapping}
-          scrollEnabled={!isWrapping}
-          blurOnSubmit
-          style={[styles.input, unit !== undefined && styles.numeric]}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={event => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          {...props}
-        />
-        {unit !== undefined && (
-          <AppText variant="small" color="textSecondary" style={styles.unit}>
-            {unit}
-          </AppText>
-        )}
-      </View>
+      {input}
       <FieldErrorText text={errorMessage} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { maxWidth: '100%', gap: spacing.xs },
+  field: { gap: spacing.xs },
+  inlineField: { maxWidth: '100%', marginLeft: 'auto' },
+  inlineError: {
+    width: '100%',
+    alignItems: 'flex-end',
+    paddingTop: spacing.xs,
+  },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { groupBy } from '../../collections';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
@@ -18,6 +18,7 @@ import { getRemainingShare } from '../../fridge/ingredientShares';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { normalizeName } from '../../ingredientMatcher';
 import { createNameFilter } from '../../nameSearch';
+import { spacing } from '../../theme';
 import type { Ingredient } from '../../types/entities';
 import type { RootNavigation } from '../../types/routes';
 
@@ -90,7 +91,7 @@ export function IngredientPicker({
   };
 
   return (
-    <Card testID="ingredient-picker">
+    <Card testID="ingredient-picker" style={styles.card}>
       <FieldLabel text={t('picker.title')} />
       <SearchBox value={searchText} onChangeText={setSearchText} />
       {matches.length === 0 && (
@@ -138,3 +139,7 @@ export function IngredientPicker({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.xs, gap: spacing.xs },
+});

@@ -27,6 +27,9 @@ interface Props extends DraftLine {
 }
 
 const QUICK_PCTS = [10, 25, 50];
+const QUICK_BOWL_COUNTS = [1, 2];
+/** More rice than this is not finished in one meal. */
+const MAX_REST_BOWL_COUNT = 6;
 
 export const MealLineCard = memo(
   ({
@@ -48,18 +51,30 @@ export const MealLineCard = memo(
       }
     };
 
-    const restChip = (
-      <Chip
-        label={t('shares.useRest')}
-        isSelected={share === shareLimit}
-        onPress={() => requestShare(shareLimit)}
-      />
+    const shareChips = (
+      <View style={layout.wrapRow}>
+        {(isRice ? QUICK_BOWL_COUNTS : QUICK_PCTS).map(quickShare => (
+          <Chip
+            key={quickShare}
+            label={formatShare(t, isRice, quickShare)}
+            isSelected={share === quickShare}
+            onPress={() => requestShare(quickShare)}
+          />
+        ))}
+        {(!isRice || shareLimit <= MAX_REST_BOWL_COUNT) && (
+          <Chip
+            label={t('shares.useRest')}
+            isSelected={share === shareLimit}
+            onPress={() => requestShare(shareLimit)}
+          />
+        )}
+      </View>
     );
 
     const renderControls = (): ReactElement =>
       isRice ? (
         <View style={layout.splitRow}>
-          {restChip}
+          {shareChips}
           <Stepper
             label={name}
             value={share}
@@ -78,17 +93,7 @@ export const MealLineCard = memo(
             minimum={PCT_STEP}
             onChange={requestShare}
           />
-          <View style={layout.wrapRow}>
-            {QUICK_PCTS.map(pct => (
-              <Chip
-                key={pct}
-                label={formatShare(t, false, pct)}
-                isSelected={share === pct}
-                onPress={() => requestShare(pct)}
-              />
-            ))}
-            {restChip}
-          </View>
+          {shareChips}
         </>
       );
 

@@ -13,6 +13,7 @@ import { getMealDetail } from '../../services/mealQueries';
 import type { RootScreenProps } from '../../types/routes';
 import { IngredientPicker } from '../components/IngredientPicker';
 import { MealLineCard } from '../components/MealLineCard';
+import { ShareSummary } from '../components/ShareSummary';
 import { UnpricedNotice } from '../components/UnpricedNotice';
 import {
   calculateDraftMealTotal,
@@ -79,6 +80,7 @@ function HomeMealForm(options: HomeMealFormOptions): ReactElement {
         onAction={form.submitForm}
       >
         <UnpricedNotice lines={lines} />
+        <ShareSummary lines={lines} />
       </ActionFooter>
     </>
   );

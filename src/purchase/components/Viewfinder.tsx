@@ -84,6 +84,8 @@ const styles = StyleSheet.create({
   },
   hint: { padding: spacing.md, backgroundColor: colors.scrim },
   frame: {
+    // Taps reach the camera view, which focuses on them.
+    pointerEvents: 'none',
     flex: 1,
     marginVertical: spacing.lg,
     marginHorizontal: '12%',
