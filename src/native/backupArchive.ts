@@ -153,9 +153,7 @@ async function openArchive(
           `size=${size} exceeds maxSize=${maxSize} for path=${path}`,
         );
       }
-      // `readFile` keeps a byte order mark, which `JSON.parse` rejects.
-      const text = await fileSystem.readFile(outputPath, 'utf8');
-      return text.replace(/^\uFEFF/, '');
+      return fileSystem.readFile(outputPath, 'utf8');
     },
 
     deleteCopy: () => deletePath(fileSystem, importDirectory),
