@@ -1,10 +1,24 @@
 import { MAX_NAME_LENGTH } from './limits';
 
-/** Composes Hangul, drops invisible characters and collapses white space. */
+/** Captures a pair. A lone surrogate has no UTF-8 encoding, so SQLite cannot store it. */
+const SURROGATE_PATTERN = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
+/** The soft hyphen, zero-width spaces and direction controls. Emoji need the joiner, U+200D. */
+const INVISIBLE_PATTERN =
+  /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+
+/** Removes the characters that pasted text carries and the user cannot see to delete. */
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_PATTERN, '');
+}
+
+/**
+ * Drops invisible characters, composes Hangul and collapses white space.
+ * Composing after the removal makes the function idempotent.
+ */
 export function cleanName(text: string): string {
-  return text
+  return removeInvisibleCharacters(text)
+    .replace(SURROGATE_PATTERN, '$1')
     .normalize('NFC')
-    .replace(/[\u200B\u2060\uFEFF]/g, '')
     .replace(/[\s\p{Cc}\u3164]+/gu, ' ')
     .trim();
 }

@@ -1,4 +1,5 @@
 import type Joi from 'joi';
+import { removeInvisibleCharacters } from '../names';
 import {
   amountSchema,
   bowlsPerUnitSchema,
@@ -48,12 +49,20 @@ const BOWL_ERRORS: ErrorsByJoiType = {
 // Korean keyboards send a backslash for the won sign.
 const CURRENCY_PATTERN = /^(₩|\\|krw)|(원|won|krw)$/gi;
 // Any comma is a separator, because editing `70,000` leaves `70,00`.
-const INTEGER_PATTERN = /^-?(,?\d[\d,]*|[1-9]\d{0,2}(([,.] ?| )\d{3})+)$/;
+// Separators cannot be mixed: `7,000.500` is not 7,000,500.
+const INTEGER_PATTERN =
+  /^-?(,?\d[\d,]*|[1-9]\d{0,2}((, ?\d{3})+|(\. ?\d{3})+|( \d{3})+))$/;
 // `7.00` is not 7: it is more likely an incomplete `7.000`.
 const FRACTION_PATTERN = /^-?\d*\.0*[1-9]\d*$/;
+const BOWL_UNIT_PATTERN = /\s*(공기|bowls?)$/i;
+const GROUPED_BOWLS_PATTERN = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 
 export function isBlank(text: string): boolean {
-  return text.trim() === '';
+  return removeInvisibleCharacters(text).trim() === '';
+}
+
+function normalizeNumberText(text: string): string {
+  return removeInvisibleCharacters(text).normalize('NFKC').trim();
 }
 
 /** Returns 0 for blank text and NaN for text that is not a number. */
@@ -61,11 +70,7 @@ export function parseAmountText(text: string): number {
   if (isBlank(text)) {
     return 0;
   }
-  const digits = text
-    .normalize('NFKC')
-    .trim()
-    .replace(CURRENCY_PATTERN, '')
-    .trim();
+  const digits = normalizeNumberText(text).replace(CURRENCY_PATTERN, '').trim();
   if (INTEGER_PATTERN.test(digits)) {
     return Number(digits.replace(/[,. ]/g, ''));
   }
@@ -74,11 +79,10 @@ export function parseAmountText(text: string): number {
 
 /** Returns NaN for text that is not a number. Some decimal keypads have only a comma. */
 export function parseBowlText(text: string): number {
-  const digits = text
-    .normalize('NFKC')
-    .replace(/공기|bowls?|,(?=\d{3})/gi, '')
-    .replace(',', '.')
-    .trim();
+  const countText = normalizeNumberText(text).replace(BOWL_UNIT_PATTERN, '');
+  const digits = GROUPED_BOWLS_PATTERN.test(countText)
+    ? countText.replace(/,/g, '')
+    : countText.replace(',', '.');
   return /^-?(\d+(\.\d*)?|\.\d+)$/.test(digits) ? Number(digits) : NaN;
 }
 
