@@ -17,6 +17,13 @@ export function createSqlJsDatabase(
   const enableForeignKeys = (): void => {
     connection.run('PRAGMA foreign_keys = ON');
   };
+  const rollBackTransaction = (): void => {
+    try {
+      connection.run('ROLLBACK');
+    } catch {
+      // ROLLBACK fails when SQLite has already rolled back, as on a full disk.
+    }
+  };
 
   const executor: SqlExecutor = {
     async execute<Row>(sql: string, params: readonly SqlValue[] = []) {
@@ -54,7 +61,7 @@ export function createSqlJsDatabase(
           result = await callback(executor);
           connection.run('COMMIT');
         } catch (error) {
-          connection.run('ROLLBACK');
+          rollBackTransaction();
           throw error;
         }
         // connection.export() reopens the connection, which resets pragmas.
