@@ -61,7 +61,7 @@ export interface MealFilter {
 }
 
 const MEAL_SUMMARY_COLUMNS = `*, (
-  SELECT group_concat(nameSnapshot, ', ' ORDER BY cost DESC) FROM mealLines WHERE mealId = meals.id
+  SELECT group_concat(nameSnapshot, ', ' ORDER BY cost DESC, rowid) FROM mealLines WHERE mealId = meals.id
 ) AS ingredientNames`;
 
 function createWhereClause({ month, group }: MealFilter): [string, SqlValue[]] {

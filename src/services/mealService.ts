@@ -162,9 +162,10 @@ export async function saveHomeMeal(
   const id = mealId ?? nanoid();
   const ingredientIds = lines.map(line => line.ingredientId);
   await database.transaction(async transaction => {
-    const storedLines = mealId
-      ? (await requireMeal(transaction, mealId, ['home'])).lines
-      : [];
+    const storedLines =
+      mealId === undefined
+        ? []
+        : (await requireMeal(transaction, mealId, ['home'])).lines;
     const ingredients = await getIngredients(transaction, ingredientIds);
     const mealLines = ingredients.map((ingredient, index) =>
       takeShare(
@@ -201,7 +202,7 @@ export async function saveOutsideMeal(
   const fields = validateValue(outsideMealPayloadSchema, payload);
   const id = mealId ?? nanoid();
   await database.transaction(async transaction => {
-    if (mealId) {
+    if (mealId !== undefined) {
       await requireMeal(transaction, mealId, OUTSIDE_MEAL_KINDS);
     }
     await upsertRows(transaction, 'meals', [
