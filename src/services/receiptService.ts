@@ -22,6 +22,7 @@ type ReceiptAdapters = Pick<Adapters, 'receiptReader' | 'receiptImageStore'>;
 // A cancelled read continues inside the OCR engine and can overlap the next
 // request. Deletion covers every image, so only the last request performs it.
 let activeRequestCount = 0;
+let lastDeletion: Promise<void> = Promise.resolve();
 
 async function readPages(
   { receiptReader }: ReceiptAdapters,
@@ -57,13 +58,18 @@ export async function readReceiptImages(
   request: ReadRequest,
 ): Promise<ReadResult> {
   activeRequestCount += 1;
+  // A deletion that is still running would include the images of this request.
+  await lastDeletion;
   const result = await readPages(adapters, request).catch((): ReadResult => ({
     status: 'failed',
   }));
   activeRequestCount -= 1;
   if (activeRequestCount === 0) {
     // The next read and the next start repeat a failed deletion.
-    await adapters.receiptImageStore.deleteReceiptImages().catch(console.warn);
+    lastDeletion = adapters.receiptImageStore
+      .deleteReceiptImages()
+      .catch(console.warn);
+    await lastDeletion;
   }
   return request.isCancelled() ? { status: 'cancelled' } : result;
 }

@@ -21,6 +21,7 @@ interface Reminder {
   content: ReminderContent;
 }
 
+/** Returns the reminders of today and later days, earliest first. */
 async function deriveReminders(
   database: Database,
   createContent: ContentFactory,
@@ -32,7 +33,7 @@ async function deriveReminders(
   return (await listActiveIngredients(database))
     .flatMap(ingredient => {
       const daysLeft = calculateDaysLeft(ingredient, today);
-      if (daysLeft === null) {
+      if (daysLeft === null || daysLeft < 1) {
         return [];
       }
       const date = toLocalDate(
@@ -41,10 +42,9 @@ async function deriveReminders(
       const content = createContent(ingredient.name);
       // A new time, name or language gives a new id, which replaces the old notification.
       const id = `${ingredient.id}:${date.getTime()}:${content.title}`;
-      return date.getTime() > Date.now() ? [{ id, date, content }] : [];
+      return [{ id, date, content }];
     })
-    .sort((left, right) => left.date.getTime() - right.date.getTime())
-    .slice(0, MAX_REMINDER_COUNT);
+    .sort((left, right) => left.date.getTime() - right.date.getTime());
 }
 
 /** Makes the scheduled notifications agree with the stored ingredients and settings. */
@@ -53,8 +53,15 @@ export async function reconcileReminders(
   scheduler: ReminderScheduler,
   createContent: ContentFactory,
 ): Promise<void> {
-  const reminders = await deriveReminders(database, createContent);
+  const candidates = await deriveReminders(database, createContent);
   const scheduledIds = await scheduler.getScheduledIds();
+  // An inexact alarm can still be pending after its time, and must not be cancelled.
+  const reminders = candidates
+    .filter(
+      ({ id, date }) =>
+        date.getTime() > Date.now() || scheduledIds.includes(id),
+    )
+    .slice(0, MAX_REMINDER_COUNT);
   // One rejected call must not stop the others; the next run retries it.
   await Promise.allSettled(
     scheduledIds
