@@ -42,8 +42,9 @@ export function setSwitch(label, value) {
   return sendEvent(screen.getByLabelText(label), 'valueChange', value);
 }
 
-export function openTab(tab) {
-  return pressElement(screen.getByLabelText(new RegExp(`^${tab}, tab`)));
+/** The tab bar is last in the tree, after any heading with the same text. */
+export function openTab(label) {
+  return pressElement(screen.getAllByText(label).at(-1));
 }
 
 /** Returns the label of the field on which `focus()` was last called. */
