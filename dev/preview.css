@@ -43,3 +43,8 @@ textarea,
 input[inputmode] {
   outline: none;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']:checked) {
+  background-color: #fff !important;
+}

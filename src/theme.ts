@@ -61,6 +61,13 @@ export const typography = {
   headline: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40 },
 } as const;
 
+/** Upper bounds on the phone's text size setting. */
+export const maxFontScales = {
+  content: 2,
+  /** Text that does not scroll, or that has a fixed width: at 2 it would leave no room for content. */
+  compact: 1.25,
+} as const;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = { field: 8, card: 12, header: 16, pill: 20 } as const;

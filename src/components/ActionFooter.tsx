@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatWon } from '../formatting';
 import { colors, spacing } from '../theme';
-import { AppText } from './AppText';
+import { AppText, CompactFontScale } from './AppText';
 import { Button } from './Button';
 import { layout } from './layout';
 import { Notice } from './Notice';
@@ -26,29 +26,31 @@ export function ActionFooter({
 }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.footer}>
-      {errorMessage === null ? (
-        children
-      ) : (
-        <Notice tone="danger" message={errorMessage} />
-      )}
-      <View style={layout.splitRow}>
-        {total && (
-          <View accessible style={styles.total}>
-            <AppText variant="caption" color="textSecondary">
-              {total.label}
-            </AppText>
-            <AppText variant="title" testID="footer-total">
-              {formatWon(t, total.amount)}
-            </AppText>
-          </View>
+    <View testID="action-footer" style={styles.footer}>
+      <CompactFontScale>
+        {errorMessage === null ? (
+          children
+        ) : (
+          <Notice tone="danger" message={errorMessage} />
         )}
-        <Button
-          label={actionLabel ?? t('common.save')}
-          onPress={onAction}
-          style={layout.grow}
-        />
-      </View>
+        <View style={layout.splitRow}>
+          {total && (
+            <View accessible style={styles.total}>
+              <AppText variant="caption" color="textSecondary">
+                {total.label}
+              </AppText>
+              <AppText variant="title" testID="footer-total">
+                {formatWon(t, total.amount)}
+              </AppText>
+            </View>
+          )}
+          <Button
+            label={actionLabel ?? t('common.save')}
+            onPress={onAction}
+            style={layout.grow}
+          />
+        </View>
+      </CompactFontScale>
     </View>
   );
 }

@@ -1,6 +1,24 @@
-import type { ReactElement } from 'react';
+import {
+  createContext,
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { colors, typography, type ColorName } from '../theme';
+import { colors, maxFontScales, typography, type ColorName } from '../theme';
+
+const MaxFontScaleContext = createContext<number>(maxFontScales.content);
+
+/** Limits every `AppText` inside it to `maxFontScales.compact`. */
+export function CompactFontScale({
+  children,
+}: PropsWithChildren): ReactElement {
+  return (
+    <MaxFontScaleContext value={maxFontScales.compact}>
+      {children}
+    </MaxFontScaleContext>
+  );
+}
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -15,10 +33,11 @@ export function AppText({
   style,
   ...props
 }: Props): ReactElement {
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.text,
         styles[variant],

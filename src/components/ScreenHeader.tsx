@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../context/AdaptersContext';
 import { headerGradient, radii, spacing } from '../theme';
-import { AppText } from './AppText';
+import { AppText, CompactFontScale } from './AppText';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
 
@@ -16,32 +16,34 @@ export function ScreenHeader({ title, onBack, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Gradient colors={headerGradient} style={styles.header}>
-      <View
-        style={[
-          styles.titleRow,
-          onBack && styles.withBackButton,
-          { marginTop: insets.top },
-        ]}
-      >
-        {onBack && (
-          <IconButton
-            icon="arrow-back"
-            size={24}
-            color="textInverse"
-            label={t('common.back')}
-            onPress={onBack}
-          />
-        )}
-        <AppText
-          role="heading"
-          variant="title"
-          color="textInverse"
-          style={layout.fill}
+      <CompactFontScale>
+        <View
+          style={[
+            styles.titleRow,
+            onBack && styles.withBackButton,
+            { marginTop: insets.top },
+          ]}
         >
-          {title}
-        </AppText>
-      </View>
-      {children ? <View style={styles.controls}>{children}</View> : null}
+          {onBack && (
+            <IconButton
+              icon="arrow-back"
+              size={24}
+              color="textInverse"
+              label={t('common.back')}
+              onPress={onBack}
+            />
+          )}
+          <AppText
+            role="heading"
+            variant="title"
+            color="textInverse"
+            style={layout.fill}
+          >
+            {title}
+          </AppText>
+        </View>
+        {children ? <View style={styles.controls}>{children}</View> : null}
+      </CompactFontScale>
     </Gradient>
   );
 }

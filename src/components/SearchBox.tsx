@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import {
   colors,
   fonts,
+  maxFontScales,
   MIN_TOUCH_SIZE,
   radii,
   spacing,
@@ -30,7 +31,7 @@ export function SearchBox({ value, onChangeText }: Props): ReactElement {
         placeholderTextColor={colors.textSecondary}
         autoCapitalize="none"
         autoCorrect={false}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScales.content}
         returnKeyType="search"
         value={value}
         onChangeText={onChangeText}

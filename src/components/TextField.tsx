@@ -11,6 +11,7 @@ import {
 import {
   colors,
   fonts,
+  maxFontScales,
   MIN_TOUCH_SIZE,
   radii,
   spacing,
@@ -68,7 +69,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         autoCorrect={false}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScales.content}
         placeholderTextColor={colors.textSecondary}
         returnKeyType="done"
         multiline={isWrapping}

@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { FieldLabel } from '../../components/FieldText';
 import { layout } from '../../components/layout';
 import { formatWon } from '../../formatting';
+import { maxFontScales } from '../../theme';
 import type { RootNavigation } from '../../types/routes';
 import type { MonthlySummary } from '../monthlySummary';
 import { AverageBars } from './AverageBars';
@@ -56,7 +57,7 @@ export function SavingCard({
           <AppText
             variant="headline"
             color="primary"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={maxFontScales.compact}
           >
             {formatWon(t, saving)}
           </AppText>

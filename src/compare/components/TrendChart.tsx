@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { layout } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import { formatDate, formatWon, joinCaption } from '../../formatting';
-import { colors, radii, spacing } from '../../theme';
+import { colors, maxFontScales, radii, spacing } from '../../theme';
 import type { Month } from '../../types/entities';
 import { getChartMaximum, type MonthlySummary } from '../monthlySummary';
 import { SIDES } from '../sides';
@@ -82,7 +82,7 @@ export function TrendChart({
               <AppText
                 variant={isSelected ? 'captionStrong' : 'caption'}
                 color={isSelected ? 'text' : 'textSecondary'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={maxFontScales.compact}
                 isCentered
               >
                 {formatDate(t, summary.month, 'shortMonth')}

@@ -90,7 +90,7 @@ function IngredientForm(detail: IngredientDetail): ReactElement {
           />
           <AmountInput
             label={t('ingredient.price')}
-            placeholder={t('units.noPrice')}
+            placeholder="0"
             {...form.bindTextField('priceText')}
           />
           <ChoiceField

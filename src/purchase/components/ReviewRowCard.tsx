@@ -160,7 +160,7 @@ export const ReviewRowCard = memo(
             <AmountInput
               ref={amountInput}
               label={t('purchase.amount')}
-              placeholder={t('units.noPrice')}
+              placeholder="0"
               isLabelHidden
               returnKeyType="next"
               submitBehavior="submit"
