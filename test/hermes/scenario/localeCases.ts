@@ -25,7 +25,8 @@ const TIMESTAMPS = [
   '2026-01-01T00:00:00+09:00',
   '2026-01-31T00:30:00-08:00',
   '2026-07-15T19:05:00.123Z',
-  // Both sides of each daylight saving transition in Los Angeles.
+  // Both sides of each daylight saving transition in Los Angeles. The skipped
+  // and the repeated hour are left out: each engine's Date resolves them differently.
   '2026-03-08T01:30:00-08:00',
   '2026-03-08T03:30:00-07:00',
   '2026-11-01T00:30:00-07:00',
