@@ -70,7 +70,7 @@ export function buildRows(bill: ReconciledBill): ParsedRow[] {
       return kind === null
         ? []
         : {
-            key: `${line.pageIndex}:${line.lineIndex}`,
+            key: `${line.imageIndex}:${line.lineIndex}`,
             kind,
             name,
             amount,

@@ -1,6 +1,9 @@
 // The intermediate representation that the parser's stages exchange.
 
 export interface Line {
+  /** The index of the image in the order in which the images were added. */
+  imageIndex: number;
+  /** The index of the image in printed order. */
   pageIndex: number;
   lineIndex: number;
   text: string;

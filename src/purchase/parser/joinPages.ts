@@ -2,7 +2,6 @@ import {
   addAlternative,
   compareLines,
   createEntry,
-  isTotalRow,
   type Bill,
   type Entry,
   type Page,
@@ -14,37 +13,33 @@ import { calculateSimilarity, extractLetters } from './text/compareText';
 const MIN_NAME_SIMILARITY = 0.75;
 
 /** Gives the previous page's last name to an amount at the top of `page`. */
-function completeSplitItem(page: Page, trailingName: string): Page {
+function completeSplitItem(page: Page, previous: Page | undefined): Entry[] {
   const [first, ...rest] = page.entries;
-  const isSplit =
-    first?.name === '' &&
-    !rest.some(
-      entry =>
-        calculateSimilarity(entry.name, trailingName) >= MIN_NAME_SIMILARITY,
-    );
-  return isSplit
-    ? { ...page, entries: [{ ...first, name: trailingName }, ...rest] }
-    : page;
-}
-
-/** Reads the discounts of a page that starts inside the totals as summary rows. */
-function continueTotals(page: Page): Page {
-  if (page.entries.some(entry => entry.kind === 'item')) {
-    return page;
+  if (!previous || first?.name !== '') {
+    return page.entries;
   }
-  const discountRows = page.entries
-    .filter(entry => entry.kind === 'discount')
-    .map(({ line, name, amount }): SummaryRow => ({
-      line,
-      name,
-      amount,
-      role: 'discount',
-    }));
-  return {
-    ...page,
-    entries: [],
-    summaryRows: [...discountRows, ...page.summaryRows],
-  };
+  const { trailingName } = previous;
+  const entry = { ...first, name: trailingName };
+  if (
+    trailingName === '' ||
+    previous.entries.every(({ amount }) => amount !== first.amount)
+  ) {
+    return [entry, ...rest];
+  }
+  // In an overlap, the amount repeats an item and the name recurs below it.
+  const isRepeat = rest.some(
+    ({ name }) =>
+      calculateSimilarity(name.slice(0, trailingName.length), trailingName) >=
+      MIN_NAME_SIMILARITY,
+  );
+  return isRepeat
+    ? page.entries
+    : [
+        addAlternative({ ...entry, confidence: 'doubtful' }, 'strayRow', {
+          kind: 'noise',
+        }),
+        ...rest,
+      ];
 }
 
 /** Drops rows that an earlier page has, and fees that are printed twice. */
@@ -76,21 +71,12 @@ function createFeeEntry({ line, name, amount, role }: SummaryRow): Entry {
 
 /** Concatenates the pages. Fees of the totals block become entries. */
 export function joinPages(pages: readonly Page[]): Bill {
-  let hasReachedTotals = false;
-  const joinedPages = pages.map((page, index) => {
-    const result = completeSplitItem(
-      hasReachedTotals ? continueTotals(page) : page,
-      pages[index - 1]?.trailingName ?? '',
-    );
-    hasReachedTotals ||= page.summaryRows.some(isTotalRow);
-    return result;
-  });
   const rows = removeRepeatedRows(
-    joinedPages.flatMap(page => page.summaryRows).filter(row => row.amount > 0),
+    pages.flatMap(page => page.summaryRows).filter(row => row.amount > 0),
   );
   return {
-    entries: joinedPages
-      .flatMap(page => page.entries)
+    entries: pages
+      .flatMap((page, index) => completeSplitItem(page, pages[index - 1]))
       .concat(rows.filter(isFeeRow).map(createFeeEntry))
       .sort((first, second) => compareLines(first.line, second.line)),
     summaryRows: rows.filter(row => !isFeeRow(row)),

@@ -18,7 +18,7 @@ const NUMBER_REPLACEMENTS: readonly Replacement[] = [
   // Leader dots and rules.
   [/[-=_.]{4,}/g, ' '],
   // A misread `원`.
-  [/(\d{3})[외윈완권워위운웜](?=\)?$| )/g, '$1원'],
+  [/(\d{3})[와-왼운-윈권](?=\)?$| )/g, '$1원'],
   // `16, 980` and `16 ,980`.
   [
     /((?:^|[^\d,.])[1-9]\d{0,2})(?:[,.] | , ?)(\d{3})(?=1?(?:$|[ 원*#T)-]))/g,
@@ -74,13 +74,18 @@ function normalizeText(rawText: string): string {
 /** Returns one printed row per line, in NFKC, with each amount as one word. */
 export function normalizeLines(
   rawLines: readonly string[],
-  pageIndex: number,
+  imageIndex: number,
 ): Line[] {
   return rawLines
     .flatMap(rawLine => rawLine.trim().split(/[\r\n]+/))
     .flatMap(rawText =>
       normalizeText(rawText).replace(MERGED_ROW_BOUNDARY, '$1\n').split('\n'),
     )
-    .map((text, lineIndex) => ({ pageIndex, lineIndex, text }))
+    .map((text, lineIndex) => ({
+      imageIndex,
+      pageIndex: imageIndex,
+      lineIndex,
+      text,
+    }))
     .filter(line => line.text !== '');
 }

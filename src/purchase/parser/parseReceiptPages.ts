@@ -2,50 +2,90 @@ import type { ParsedReceipt } from '../../types/receipt';
 import { applyVoids } from './applyVoids';
 import { buildRows } from './buildRows';
 import { detectPriceBasis, isOrderLayout } from './detectLayout';
-import type { Bill, Line } from './entries';
+import { isTotalRow, type Bill, type Line } from './entries';
 import { hideOrphanPrices, joinPages } from './joinPages';
 import { normalizeLines } from './normalizeLines';
 import { readOrderPage, type PriceBasis } from './order/readOrderPage';
 import { markOverlaps } from './overlap/markOverlaps';
 import { cleanItemNames } from './paper/cleanItemNames';
-import { readPaperPage } from './paper/readPaperPage';
+import { readPaperPages } from './paper/readPaperPages';
 import { readDate } from './readDate';
 import { readOrderStore, readReceiptStore } from './readStore';
-import { reconcileBill } from './reconcile/reconcileBill';
+import { reconcileBill, type ReconciledBill } from './reconcile/reconcileBill';
 import { removeSpaces } from './text/compareText';
 
+type BillReader = (pages: readonly Line[][]) => Bill;
+
 function readPaperBill(pages: readonly Line[][]): Bill {
-  const bill = joinPages(pages.map(readPaperPage));
+  const bill = joinPages(readPaperPages(pages));
   return { ...bill, entries: cleanItemNames(bill.entries) };
 }
 
-function readOrderBill(pages: readonly Line[][], priceBasis: PriceBasis): Bill {
-  return joinPages(pages.map(page => readOrderPage(page, priceBasis)));
+function createOrderReader(priceBasis: PriceBasis): BillReader {
+  return pages => joinPages(pages.map(page => readOrderPage(page, priceBasis)));
+}
+
+function reconcilePages(
+  pages: readonly Line[][],
+  readBill: BillReader,
+): ReconciledBill {
+  const { entries, summaryRows } = readBill(pages);
+  return reconcileBill({
+    entries: hideOrphanPrices(markOverlaps(entries)),
+    summaryRows,
+  });
+}
+
+/** A gallery lists the newest image first, which puts the totals on the first page. */
+function reconcileInEitherOrder(
+  pages: readonly Line[][],
+  readBill: BillReader,
+): ReconciledBill {
+  const bill = reconcilePages(pages, readBill);
+  const lastEntry = bill.entries[bill.entries.length - 1];
+  const totalRow = bill.summaryRows.filter(isTotalRow).pop();
+  if (
+    !lastEntry ||
+    !totalRow ||
+    totalRow.line.pageIndex >= lastEntry.line.pageIndex
+  ) {
+    return bill;
+  }
+  const reversedBill = reconcilePages(
+    [...pages]
+      .reverse()
+      .map((page, pageIndex) => page.map(line => ({ ...line, pageIndex }))),
+    readBill,
+  );
+  return reversedBill.correctionCount < bill.correctionCount
+    ? reversedBill
+    : bill;
 }
 
 /**
- * Parses the text rows of several images of one purchase. Items that an earlier
- * image contains get the kind `overlap`.
+ * Parses the text rows of several images of one purchase. Items that two images
+ * contain get the kind `overlap` on the lower one.
  */
 export function parseReceiptPages(
   pages: readonly (readonly string[])[],
 ): ParsedReceipt {
-  const normalizedPages = pages.map(normalizeLines);
+  const normalizedPages = pages
+    .map(normalizeLines)
+    .filter(page => page.length > 0);
   const lines = normalizedPages.flat();
   const compactText = removeSpaces(lines.map(line => line.text).join('\n'));
   const isOrder = isOrderLayout(lines, compactText);
-  const { entries, summaryRows } = isOrder
-    ? readOrderBill(normalizedPages, detectPriceBasis(lines, compactText))
-    : readPaperBill(normalizedPages);
-  const bill = reconcileBill({
-    entries: hideOrphanPrices(markOverlaps(entries)),
-    summaryRows,
-  });
+  const bill = reconcileInEitherOrder(
+    normalizedPages,
+    isOrder
+      ? createOrderReader(detectPriceBasis(lines, compactText))
+      : readPaperBill,
+  );
   return {
     source: isOrder ? 'screenshot' : 'receipt',
     store: isOrder
       ? readOrderStore(compactText)
-      : readReceiptStore(lines, bill),
+      : readReceiptStore(normalizedPages, bill),
     date: readDate(lines),
     paidTotal: bill.paidTotal,
     rows: buildRows({ ...bill, entries: applyVoids(bill.entries) }),

@@ -1,4 +1,4 @@
-import { compareLines, type Bill, type Line } from './entries';
+import type { Bill, Line } from './entries';
 import {
   CHAIN_NAMES,
   HEADER_TITLES,
@@ -50,17 +50,21 @@ function scoreStoreName(name: string, index: number): number {
 
 /** Returns the lines above the item table, or none when the header is cropped. */
 function selectHeaderLines(
-  lines: readonly Line[],
+  pages: readonly Line[][],
   { entries, summaryRows }: Bill,
 ): Line[] {
   const firstRow =
     entries.find(entry => entry.kind !== 'noise') ?? summaryRows[0];
-  const headerLines = lines.slice(0, MAX_HEADER_LINE_COUNT);
+  const topPage =
+    firstRow?.line.pageIndex === 0
+      ? pages.find(page => page[0].imageIndex === firstRow.line.imageIndex)
+      : pages[0];
+  const headerLines = topPage?.slice(0, MAX_HEADER_LINE_COUNT) ?? [];
   const endIndex = headerLines.findIndex(
     line =>
       isColumnHeader(line.text) ||
-      (firstRow !== undefined &&
-        (compareLines(line, firstRow.line) >= 0 ||
+      (line.imageIndex === firstRow?.line.imageIndex &&
+        (line.lineIndex >= firstRow.line.lineIndex ||
           (firstRow.name.length > 1 && line.text.endsWith(firstRow.name)))),
   );
   return endIndex === -1 ? headerLines : headerLines.slice(0, endIndex);
@@ -68,16 +72,16 @@ function selectHeaderLines(
 
 /** Returns a labelled store name, or else the header line most like one. */
 export function readReceiptStore(
-  lines: readonly Line[],
+  pages: readonly Line[][],
   bill: Bill,
 ): string | null {
-  for (const { text } of lines) {
+  for (const { text } of pages.flat()) {
     const name = cleanStoreName(STORE_LABEL.exec(text)?.[1] ?? '');
     if (extractLetters(name).length >= 2) {
       return name.slice(0, MAX_STORE_LENGTH);
     }
   }
-  const names = selectHeaderLines(lines, bill).map(line =>
+  const names = selectHeaderLines(pages, bill).map(line =>
     cleanStoreName(line.text),
   );
   const scores = names.map(scoreStoreName);

@@ -1,6 +1,7 @@
 import type { Line, SummaryRole, SummaryRow } from './entries';
 import {
   COMMON_LABELS,
+  PAYMENT_DEDUCTION,
   ROLE_PATTERNS,
   SUMMARY_PHRASES,
   SUMMARY_WORDS,
@@ -48,6 +49,14 @@ export function classifyLabel(text: string): SummaryRole {
   return ROLE_PATTERNS.find(rule => rule[1].test(label))?.[0] ?? 'unknown';
 }
 
+/** Returns the role of a row with a negative amount. */
+function classifyDeduction(role: SummaryRole, label: string): SummaryRole {
+  if (role !== 'unknown' && role !== 'tender' && role !== 'other') {
+    return role;
+  }
+  return PAYMENT_DEDUCTION.test(extractLetters(label)) ? 'points' : 'discount';
+}
+
 /** Returns the numbers of the first label: `합계 3 7,000 (부가세 636)` → 3, 7,000. */
 function findAmountRun(text: string): NumberToken[] {
   let run: NumberToken[] = [];
@@ -79,7 +88,7 @@ export function readSummaryRow(line: Line): SummaryRow | null {
   const isLetterSpaced = role !== 'unknown' && / [가-힣](?: |$)/.test(name);
   return {
     line,
-    role: role === 'unknown' && token.isNegative ? 'discount' : role,
+    role: token.isNegative ? classifyDeduction(role, label) : role,
     name: isLetterSpaced ? name.replace(/ /g, '') : name,
     amount: token.value,
   };

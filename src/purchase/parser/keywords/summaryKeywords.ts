@@ -27,12 +27,12 @@ export const SUMMARY_PHRASES = createPattern(`
   합계$ ^합계 소계$ 총액 금액 물품가 부가세 공급가 구매액 [과면]세물품 거스름
   신용카드 체크카드 카드결제 일시불 결제$ 페이$ pay$ 머니$ 상품권$ 포인트$
   포인트사용 적립금 할인$ 할인액 에누리 쿠폰$ 절사 ^dc$ cpn irc$ discount
-  ^[합함힙할한핟][계게겨]$ ^[일할활힐][인민]$
+  ^[합함힙할한핟햅][계게겨겔]$ ^[일할활힐][인민]$
 `);
 
 /** What OCR leaves of an unreadable label in the totals block. */
 export const LABEL_REMNANT =
-  /^$|^[합총]|^.{0,3}[계게]$|[액맥]$|[물불룰볼][품픔룸]|수량/;
+  /^[과면세물품부가합계총목수량금액]{0,6}$|^[합총]|^.{0,3}[계게]$|[액맥]$|[물불룰볼][품픔룸]|수량/;
 
 /** Labels that are also recognized with a few misread letters. */
 export const COMMON_LABELS = `
@@ -57,7 +57,7 @@ export const ROLE_PATTERNS: readonly (readonly [SummaryRole, RegExp])[] = [
   ['paid', /할인후/],
   [
     'discount',
-    /할인(?!상품|품목)|에누리|쿠폰|절사|단수|끝전|^행사(?:금액)?$|^[일할활힐][인민]$/,
+    /할인(?!상품|품목)|에누리|쿠폰|절사|단수|끝전|^(?:카드)?행사(?:금액)?$|^[일할활힐][인민]$/,
   ],
   ['discount', /discount|coupon|savings|^dc$|cpn|irc$/],
   ['points', /포인트|적립금|예치금|상품권|캐시|point|voucher|gift/],
@@ -77,7 +77,7 @@ export const ROLE_PATTERNS: readonly (readonly [SummaryRole, RegExp])[] = [
   ['tender', /결제$|지불/],
   [
     'subtotal',
-    /[합소총]계|총금?액|^[합계]$|^.[계게겨]$|(?:판매|구매|구입|매출|주문|거래|상품)총?(?:금?액|가격)|total/,
+    /[합소총]계|총금?액|^[합계]$|^.[계게겨겔]$|(?:판매|구매|구입|매출|주문|거래|상품)총?(?:금?액|가격)|total/,
   ],
   ['other', /금액/],
 ];
@@ -94,7 +94,7 @@ export const PAYMENT_DISCOUNT = createPattern(`
 
 /** A negative row that is a means of payment, even directly below an item. */
 export const PAYMENT_DEDUCTION = createPattern(`
-  사용 결제 상품권 적립금 ^포인트$ ^points?$ voucher gift
+  사용 결제 상품권 적립금 머니 캐시 현금$ 신용카드$ ^포인트$ ^points?$ voucher gift
 `);
 
 /** A label that stores use both for one item's discount and for the sum. */

@@ -18,6 +18,9 @@ export type PriceBasis = 'unit' | 'line' | 'unknown';
 /** `2개 (1,980원)` at the end of an option row. */
 const OPTION_PRICE = /(?:(\d)개)?\((\d{1,3}(?:,\d{3})?)원\)$/;
 
+/** A thumbnail's pack count or a countdown. */
+const BADGE_ONLY = /^(?:\d+[가-힣]{1,2}|D-\d+)$/;
+
 function getBlockName(block: ItemBlock): string {
   return selectItemName(block.textLines.map(line => line.text));
 }
@@ -155,12 +158,16 @@ export function readOrderPage(
       ...discounts,
     ];
   });
-  const lastBlock = blocks[blocks.length - 1];
+  const lastBlock = blocks
+    .filter(block => block.textLines.length + block.priceLines.length > 0)
+    .pop();
+  const trailingName =
+    lastBlock && !readPrice(lastBlock, priceBasis)
+      ? getBlockName(lastBlock)
+      : '';
   return {
     entries: removeStorageBadges(entries),
     summaryRows,
-    trailingName: readPrice(lastBlock, priceBasis)
-      ? ''
-      : getBlockName(lastBlock),
+    trailingName: BADGE_ONLY.test(trailingName) ? '' : trailingName,
   };
 }

@@ -9,6 +9,8 @@ const MAX_NAME_LINE_COUNT = 3;
 const MIN_WRAPPED_WIDTH = 28;
 const MIN_REPEATED_RATIO = 0.5;
 
+const OPTION_ENDING = /(?: ?\d+ ?개)? ?\(?[\d, ]*원 ?\)$/;
+
 function getDisplayWidth(text: string): number {
   return text.length + text.replace(/[^가-힣]/g, '').length;
 }
@@ -63,5 +65,11 @@ export function selectItemName(blockTexts: readonly string[]): string {
   ) {
     startIndex--;
   }
-  return nameLines.slice(startIndex).join(' ');
+  const name = nameLines.slice(startIndex).join(' ');
+  // The image starts inside the option row, which repeats the name.
+  const isOptionRemnant =
+    OPTION_ENDING.test(name) && !OPTION_PREFIX.test(texts[0]);
+  return isOptionRemnant && texts.length === 1
+    ? ''
+    : name.replace(OPTION_ENDING, '');
 }

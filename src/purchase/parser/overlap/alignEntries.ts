@@ -13,6 +13,8 @@ const PARTIAL_MATCH_SCORE = -0.5;
 const UNRELIABLE_ENTRY_SCORE = -1;
 /** A well-read item that the other image lacks; it outweighs one match. */
 const MISSING_ITEM_SCORE = -3.5;
+/** A path below this score is abandoned, which skips most name comparisons. */
+const MIN_PATH_SCORE = -4;
 
 export interface EntryPair {
   upperIndex: number;
@@ -25,14 +27,14 @@ interface Path {
   previous: Path | null;
 }
 
-/** True when one name is the first or the last line of the other. */
-function isPartialName(firstName: string, secondName: string): boolean {
-  const [shorter, longer] = [firstName, secondName]
-    .map(extractAlphanumerics)
-    .sort((first, second) => first.length - second.length);
+/** True when a name is missing, or the lower image starts inside a wrapped name. */
+function isPartialName(upperName: string, lowerName: string): boolean {
+  const upper = extractAlphanumerics(upperName);
+  const lower = extractAlphanumerics(lowerName);
   return (
-    shorter === '' ||
-    (shorter.length >= MIN_PARTIAL_NAME_LENGTH && longer.includes(shorter))
+    upper === '' ||
+    lower === '' ||
+    (lower.length >= MIN_PARTIAL_NAME_LENGTH && upper.endsWith(lower))
   );
 }
 
@@ -99,7 +101,10 @@ export function alignEntries(
     const upperGap = scoreGap(upperEntry);
     const nextPaths = [emptyPath];
     lower.forEach((lowerEntry, lowerIndex) => {
-      const pairScore = scorePair(upperEntry, lowerEntry);
+      const pairScore =
+        paths[lowerIndex].score < MIN_PATH_SCORE
+          ? -Infinity
+          : scorePair(upperEntry, lowerEntry);
       const above = paths[lowerIndex + 1];
       const left = nextPaths[lowerIndex];
       const gapPath =

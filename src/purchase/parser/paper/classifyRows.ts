@@ -99,7 +99,7 @@ function classifyRow(row: UnclassifiedRow): PaperRow {
   const isAmountCertain =
     columns?.amountToken.format === 'grouped' && columns.columnCount > 1;
   const isNegative =
-    columns?.amountToken.isNegative && /[^\d ] -/.test(line.text);
+    columns?.amountToken.isNegative && / -[\d,.]+원?$/.test(line.text);
   if (!isAmountCertain && !isNegative && isMetadata(line.text)) {
     return createRow('metadata');
   }
@@ -131,7 +131,10 @@ function joinSplitRow(
     : rows.slice(index + 1, index + MAX_SPLIT_LINE_COUNT);
   for (let offset = 0; offset < nextRows.length; offset++) {
     const next = nextRows[offset];
-    if (!/^[-\d,. *#₩원]+$/.test(next.line.text) || hasConfirmedProduct(next)) {
+    if (
+      !/^[-\d,. *#₩원T]+$/.test(next.line.text) ||
+      hasConfirmedProduct(next)
+    ) {
       break;
     }
     text += ` ${next.line.text}`;
@@ -146,7 +149,7 @@ function joinSplitRow(
   return { row: first, rowCount: 1 };
 }
 
-export function classifyRows(lines: readonly Line[]): PaperRow[] {
+function classifyPage(lines: readonly Line[]): PaperRow[] {
   const splitRows = lines.map(line => readRow(line));
   const rows: PaperRow[] = [];
   for (let index = 0; index < splitRows.length;) {
@@ -154,16 +157,27 @@ export function classifyRows(lines: readonly Line[]): PaperRow[] {
     rows.push(classifyRow(row));
     index += rowCount;
   }
-  const tableRows = rows.filter(
-    row => row.type === 'priced' && row.columns?.columnCount !== 1,
-  );
+  return rows;
+}
+
+/** Classifies every page's rows. All pages share one table layout. */
+export function classifyRows(pages: readonly Line[][]): PaperRow[][] {
+  const rowsByPage = pages.map(classifyPage);
+  const tableRows = rowsByPage
+    .flat()
+    .filter(row => row.type === 'priced' && row.columns?.columnCount !== 1);
   const uncheckedRows = tableRows.filter(
     row => row.columns?.confidence === 'unchecked',
   );
   const hasUnitPrices = uncheckedRows.length * 2 < tableRows.length;
-  return rows.map(row =>
-    hasUnitPrices && row.type === 'priced' && !hasConfirmedProduct(row)
-      ? { ...row, ...readRow(row.line, true) }
-      : row,
+  return rowsByPage.map(rows =>
+    rows.map(row =>
+      hasUnitPrices &&
+      row.columns &&
+      (row.type === 'priced' || row.type === 'text') &&
+      !hasConfirmedProduct(row)
+        ? classifyRow(readRow(row.line, true))
+        : row,
+    ),
   );
 }

@@ -5,9 +5,11 @@ import { extractLetters } from '../text/compareText';
 import type { Columns } from './readColumns';
 
 export interface RowContext {
-  /** True when most items of the page print more than one number. */
+  /** True when most names are printed above their numbers. */
+  hasNameRows: boolean;
+  /** True when most items print more than one number. */
   isTable: boolean;
-  /** True when most amounts of the page have a thousands separator. */
+  /** True when most amounts have a thousands separator. */
   hasGroupedAmounts: boolean;
 }
 

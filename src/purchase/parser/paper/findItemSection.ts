@@ -13,13 +13,15 @@ export interface ItemSection {
   endIndex: number;
 }
 
-function isTableRow({ type, columns }: PaperRow): boolean {
+/** True for a row with a quantity or a unit price beside its amount. */
+export function isTableRow({ type, columns }: PaperRow): boolean {
+  if (type !== 'priced' || !columns || columns.columnCount === 1) {
+    return false;
+  }
+  const hasUnrelatedAmounts = columns.columnCount === 2 && columns.alternative;
   return (
-    type === 'priced' &&
-    columns !== null &&
-    columns.columnCount > 1 &&
-    (columns.amountToken.format === 'grouped' ||
-      columns.confidence === 'confirmed')
+    columns.confidence === 'confirmed' ||
+    (columns.amountToken.format === 'grouped' && !hasUnrelatedAmounts)
   );
 }
 
@@ -53,7 +55,7 @@ function findAnchorIndexes(rows: readonly PaperRow[]): [number, number] {
     firstIndex = rows.findIndex(
       row =>
         row.columns !== null &&
-        (isTotalsRow(row) ||
+        (row.type === 'labelled' ||
           (row.type === 'priced' &&
             row.columns.amountToken.format === 'grouped')),
     );

@@ -262,7 +262,13 @@ export function matchColumns(
   const productMatch = matchProduct(tokens);
   // A small number after the amount is a displaced quantity or a misread mark.
   const hasStrayNumber =
-    (second?.format === 'grouped' || second?.isNegative) &&
+    second !== undefined &&
+    (second.format === 'grouped' ||
+      second.isNegative ||
+      (hasUnitPrices &&
+        last.value < 10 &&
+        last.value > 0 &&
+        getPrice(second) % 10 === 0)) &&
     (last.format === 'code' ||
       (last.format !== 'grouped' && !last.isNegative && last.value < 100));
   if (productMatch || !hasStrayNumber) {

@@ -1,7 +1,11 @@
 import { createEntry, type Entry, type Page } from '../entries';
 import { GIFT_SUFFIX, VOID_WORDS } from '../keywords/receiptKeywords';
 import { extractLetters } from '../text/compareText';
-import { containsName, type PaperRow } from './classifyRows';
+import {
+  containsName,
+  hasConfirmedProduct,
+  type PaperRow,
+} from './classifyRows';
 import { createRowEntry, type RowContext } from './createRowEntry';
 import { isDiscountRow } from './findItemSection';
 import type { Columns } from './readColumns';
@@ -9,7 +13,7 @@ import type { Columns } from './readColumns';
 const ROW_NUMBER = /(?:^| )0\d{1,2}(?![\d,])/;
 const MAX_STRAY_LETTER_COUNT = 4;
 
-function createRowContext(rows: readonly PaperRow[]): RowContext {
+export function createRowContext(rows: readonly PaperRow[]): RowContext {
   const itemColumns = rows.flatMap(row =>
     row.type === 'priced' && row.columns && !isDiscountRow(row)
       ? [row.columns]
@@ -18,6 +22,7 @@ function createRowContext(rows: readonly PaperRow[]): RowContext {
   const isTypical = (predicate: (columns: Columns) => boolean): boolean =>
     itemColumns.filter(predicate).length * 2 > itemColumns.length;
   return {
+    hasNameRows: isTypical(columns => !containsName(columns.label)),
     isTable: isTypical(columns => columns.columnCount > 1),
     hasGroupedAmounts: isTypical(
       columns => columns.amountToken.format === 'grouped',
@@ -43,23 +48,32 @@ function isNumbersRow(row: PaperRow | undefined, name: string): boolean {
   );
 }
 
-/** True when the number that ends `row` is part of a name, as in `굴소스 255`. */
-function endsInNameDigits(row: PaperRow, next: PaperRow | undefined): boolean {
+/** True when the number that ends `row` is part of a name, as in `참치액 500`. */
+function endsInNameDigits(
+  row: PaperRow,
+  next: PaperRow | undefined,
+  { hasNameRows }: RowContext,
+): boolean {
   const { columns, line } = row;
   if (
     !columns ||
-    !next?.columns ||
-    columns.amountToken.isNegative ||
-    (columns.confidence === 'confirmed' && columns.columnCount > 2) ||
-    !containsName(columns.label) ||
-    !isNumbersRow(next, line.text) ||
-    next.columns.amountToken.isNegative
+    isDiscountRow(row) ||
+    hasConfirmedProduct(row) ||
+    !containsName(columns.label)
   ) {
     return false;
   }
-  return columns.amountToken.format === 'plain'
-    ? columns.columnCount === 1 || next.columns.columnCount > 1
-    : columns.columnCount === 1 && next.columns.columnCount > 1;
+  const isPlain = columns.amountToken.format === 'plain';
+  const isSingleNumber = columns.columnCount === 1;
+  if (!next) {
+    return hasNameRows && isSingleNumber && (isPlain || columns.amount < 1000);
+  }
+  if (!isNumbersRow(next, line.text) || isDiscountRow(next)) {
+    return false;
+  }
+  return next.columns?.columnCount === 1
+    ? isPlain && isSingleNumber
+    : isPlain || isSingleNumber;
 }
 
 /** Reads `name quantity 증정`, a free item. */
@@ -85,21 +99,44 @@ function appendNameRow(pendingName: string, text: string): string {
   return isContinuation ? `${pendingName} ${name}` : name;
 }
 
+/** A discount row below a void reverses the voided item's discount. Drops both. */
+function removeReversedDiscounts(entries: readonly Entry[]): Entry[] {
+  const discountsByAmount = new Map<number, Entry>();
+  const reversedEntries = new Set<Entry>();
+  entries.forEach((entry, index) => {
+    if (entry.kind !== 'discount') {
+      return;
+    }
+    const original = discountsByAmount.get(entry.amount);
+    if (original && entries[index - 1].kind === 'void') {
+      reversedEntries.add(original).add(entry);
+    } else {
+      discountsByAmount.set(entry.amount, entry);
+    }
+  });
+  return entries.filter(entry => !reversedEntries.has(entry));
+}
+
 /** Pairs the names of the item section with their numbers. */
 export function readItemRows(
   sectionRows: readonly PaperRow[],
+  context: RowContext,
 ): Omit<Page, 'summaryRows'> {
   const rows = sectionRows.filter(
     row => row.type === 'priced' || row.type === 'text' || isDiscountRow(row),
   );
-  const context = createRowContext(rows);
+
   const entries: Entry[] = [];
   let pendingName = '';
   let voidHeading = '';
   rows.forEach((row, index) => {
     const { line, columns } = row;
     const next = rows[index + 1];
-    if (columns && row.type !== 'text' && !endsInNameDigits(row, next)) {
+    if (
+      columns &&
+      row.type !== 'text' &&
+      !endsInNameDigits(row, next, context)
+    ) {
       const name = isNumbersRow(row, pendingName) ? pendingName : columns.label;
       const prefix = columns.amountToken.isNegative ? voidHeading : '';
       entries.push(createRowEntry(line, prefix + name, columns, context));
@@ -120,5 +157,8 @@ export function readItemRows(
       pendingName = appendNameRow(pendingName, line.text);
     }
   });
-  return { entries, trailingName: pendingName };
+  return {
+    entries: removeReversedDiscounts(entries),
+    trailingName: pendingName,
+  };
 }

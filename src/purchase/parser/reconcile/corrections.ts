@@ -89,11 +89,12 @@ function overridesText({ entry, alternative: { cause } }: Change): boolean {
 /**
  * Returns the entries after a correction that makes them match a total. An exact
  * match confirms the other doubtful entries, except those with an alternative
- * that would have matched as well.
+ * that would have matched as well: one whose effect is in `matchingDifferences`.
  */
 export function applyCorrection(
   entries: readonly Entry[],
-  { changes, difference }: Correction,
+  { changes }: Correction,
+  matchingDifferences: ReadonlySet<number>,
   isExactMatch: boolean,
 ): Entry[] {
   const alternatives = new Map(
@@ -102,11 +103,10 @@ export function applyCorrection(
   const competingEntries = new Set(
     entries.filter(
       entry =>
-        difference !== 0 &&
+        (changes.length > 0 || entry.confidence === 'doubtful') &&
         !alternatives.has(entry) &&
-        entry.alternatives.some(
-          alternative =>
-            calculateDifference({ entry, alternative }) === difference,
+        entry.alternatives.some(alternative =>
+          matchingDifferences.has(calculateDifference({ entry, alternative })),
         ),
     ),
   );

@@ -30,6 +30,8 @@ export interface ReconciledBill extends Bill {
   discountRows: SummaryRow[];
   /** True when `discountRows` may belong to one item, or be inside the prices. */
   isDiscountUncertain: boolean;
+  /** The entries changed to match a total. Infinity when no total matches. */
+  correctionCount: number;
 }
 
 const NO_CORRECTION: readonly Correction[] = [{ changes: [], difference: 0 }];
@@ -55,9 +57,14 @@ function findSolution(
         expectedSum + rounding - sum,
       );
       if (correction) {
+        const differences = new Set(
+          settlements.map(other => other.expectedSum - sum),
+        );
+        differences.delete(0);
         const entries = applyCorrection(
           bill.entries,
           correction,
+          differences,
           rounding === 0,
         );
         return {
@@ -66,6 +73,7 @@ function findSolution(
           paidTotal,
           discountRows,
           isDiscountUncertain,
+          correctionCount: correction.changes.length,
         };
       }
     }
@@ -91,7 +99,7 @@ function addRepeatedDiscountReadings(bill: Bill): Entry[] {
 /**
  * Returns the amount paid when no settlement explains it. `derivedTotal` is an
  * amount on which the entries and another row agree. It replaces the printed
- * amount only when the payments show that it is misread.
+ * amount only when the payments or the tax rows show that it is misread.
  */
 function choosePaidTotal(
   bill: Bill,
@@ -99,14 +107,20 @@ function choosePaidTotal(
 ): number | null {
   const [paidRow] = listPaidRows(bill);
   if (!paidRow || derivedTotal === null) {
-    return (
-      derivedTotal ??
-      (paidRow ?? selectRows(bill, 'subtotal')[0])?.amount ??
-      null
-    );
+    // An unlabelled amount below the sum may be a tax base.
+    const sum = sumBy(bill.entries, getSignedAmount);
+    const printedRow =
+      paidRow ??
+      selectRows(bill, 'subtotal')[0] ??
+      selectRows(bill, 'unknown').find(row => row.amount > sum);
+    return derivedTotal ?? printedRow?.amount ?? null;
   }
   const isMisread =
-    !isTendered(bill, paidRow.amount) && isTendered(bill, derivedTotal);
+    !isTendered(bill, paidRow.amount) &&
+    (isTendered(bill, derivedTotal) ||
+      (paidRow.role === 'subtotal' &&
+        selectRows(bill, 'subtotal').length === 1 &&
+        differsByOneDigit(paidRow.amount, derivedTotal)));
   return isMisread ? derivedTotal : paidRow.amount;
 }
 
@@ -150,6 +164,7 @@ export function reconcileBill(originalBill: Bill): ReconciledBill {
       paidTotal: choosePaidTotal(bill, null),
       discountRows: [],
       isDiscountUncertain: false,
+      correctionCount: Infinity,
     }
   );
 }

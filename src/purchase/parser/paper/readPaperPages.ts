@@ -14,8 +14,9 @@ import { readSummaryRow } from '../readSummaryRow';
 import { extractLetters } from '../text/compareText';
 import { trimName } from '../text/trimName';
 import { classifyRows, type PaperRow } from './classifyRows';
-import { findItemSection } from './findItemSection';
-import { readItemRows } from './readItemRows';
+import type { RowContext } from './createRowEntry';
+import { findItemSection, isDiscountRow, isTableRow } from './findItemSection';
+import { createRowContext, readItemRows } from './readItemRows';
 
 /** The most rows that a totals block prints above its first readable label. */
 const MAX_UNLABELLED_ROW_COUNT = 8;
@@ -36,20 +37,27 @@ function findTailIndex(
   entries: readonly Entry[],
   rows: readonly PaperRow[],
 ): number {
-  const singleNumberLines = new Set(
-    rows.filter(row => row.columns?.columnCount === 1).map(row => row.line),
+  const columnCounts = new Map(
+    rows.map(row => [row.line, row.columns?.columnCount]),
   );
-  const minIndex = Math.max(1, entries.length - MAX_UNLABELLED_ROW_COUNT);
+  const mayBeTotal = (entry: Entry, index: number): boolean => {
+    const isSingleNumber = columnCounts.get(entry.line) === 1;
+    if (entry.confidence === 'doubtful' || entry.name === '') {
+      return isSingleNumber || entry.amount < MIN_TOTAL;
+    }
+    return (
+      entry.confidence === 'unchecked' && index > 1 && resemblesLabel(entry)
+    );
+  };
+  const minItemCount = entries[0]?.line.pageIndex === 0 ? 1 : 0;
+  const minIndex = Math.max(
+    minItemCount,
+    entries.length - MAX_UNLABELLED_ROW_COUNT,
+  );
   let tailIndex = entries.length;
   for (let index = entries.length - 1; index >= minIndex; index--) {
-    const entry = entries[index];
-    const isItemCount =
-      entry.amount < MIN_TOTAL && entry.confidence === 'doubtful';
-    const mayBeTotal =
-      singleNumberLines.has(entry.line) &&
-      (entry.confidence === 'doubtful' || resemblesLabel(entry));
-    if (entry.kind !== 'discount') {
-      if (!isItemCount && !mayBeTotal) {
+    if (entries[index].kind !== 'discount') {
+      if (!mayBeTotal(entries[index], index)) {
         break;
       }
       tailIndex = index;
@@ -106,17 +114,18 @@ function separateUnlabelledTotals(bill: Bill, rows: readonly PaperRow[]): Bill {
   }
   const labelIndex = entries.findIndex(
     (entry, index) =>
-      index >= tailIndex && entry.kind !== 'discount' && resemblesLabel(entry),
+      index >= tailIndex &&
+      entry.kind !== 'discount' &&
+      (entry.name === '' ||
+        (entry.confidence === 'doubtful' && resemblesLabel(entry))),
   );
   return labelIndex === -1 ? bill : moveToTotals(bill, labelIndex);
 }
 
-/** Reads one image of a till receipt or an e-receipt. */
-export function readPaperPage(lines: readonly Line[]): Page {
-  const rows = classifyRows(lines);
+function readPage(rows: readonly PaperRow[], context: RowContext): Page {
   const { startIndex, endIndex } = findItemSection(rows);
   const itemRows = rows.slice(startIndex, endIndex);
-  const { entries, trailingName } = readItemRows(itemRows);
+  const { entries, trailingName } = readItemRows(itemRows, context);
   const summaryRows = [
     ...readSummaryRows(rows.slice(0, startIndex)).filter(isTotalRow),
     ...readSummaryRows(rows.slice(endIndex)),
@@ -125,4 +134,28 @@ export function readPaperPage(lines: readonly Line[]): Page {
     ...separateUnlabelledTotals({ entries, summaryRows }, itemRows),
     trailingName: endIndex === rows.length ? trailingName : '',
   };
+}
+
+/** Reads the images of one till receipt or e-receipt. */
+export function readPaperPages(pages: readonly Line[][]): Page[] {
+  const rowsByPage = classifyRows(pages);
+  const context = createRowContext(
+    rowsByPage.flatMap(rows => {
+      const { startIndex, endIndex } = findItemSection(rows);
+      return rows.slice(startIndex, endIndex);
+    }),
+  );
+  const isItemRow = (row: PaperRow): boolean =>
+    context.isTable
+      ? isTableRow(row)
+      : row.type === 'priced' && !isDiscountRow(row);
+  let hasReachedTotals = false;
+  return rowsByPage.map(rows => {
+    const page =
+      hasReachedTotals && !rows.some(isItemRow)
+        ? { entries: [], summaryRows: readSummaryRows(rows), trailingName: '' }
+        : readPage(rows, context);
+    hasReachedTotals ||= page.summaryRows.length > 0;
+    return page;
+  });
 }
