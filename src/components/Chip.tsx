@@ -13,6 +13,9 @@ interface Props {
   onPress(): void;
   role?: 'button' | 'checkbox' | 'radio';
   isSelected?: boolean;
+  isMuted?: boolean;
+  /** Takes a fifth of a wrapping row. */
+  isGridCell?: boolean;
   icon?: IconName;
 }
 
@@ -22,6 +25,8 @@ export function Chip({
   onPress,
   role = 'button',
   isSelected = false,
+  isMuted,
+  isGridCell,
   icon,
 }: Props): ReactElement {
   const detailColor = isSelected ? 'textInverse' : 'textSecondary';
@@ -30,9 +35,16 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, isGridCell && styles.gridTarget]}
     >
-      <View style={[styles.pill, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.pill,
+          isGridCell && styles.gridPill,
+          isMuted && styles.muted,
+          isSelected && styles.selected,
+        ]}
+      >
         {icon && (
           <Icon
             name={icon}
@@ -41,8 +53,8 @@ export function Chip({
           />
         )}
         <AppText
-          variant="smallStrong"
-          color={isSelected ? 'textInverse' : 'text'}
+          variant={isMuted ? 'small' : 'smallStrong'}
+          color={isSelected || isMuted ? detailColor : 'text'}
           style={layout.shrink}
         >
           {label}
@@ -72,6 +84,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  gridTarget: { flexGrow: 1, minWidth: '17.5%' },
+  gridPill: { paddingHorizontal: 2 },
+  muted: {
+    borderColor: colors.neutralTint,
+    backgroundColor: colors.neutralTint,
   },
   selected: {
     borderColor: colors.primaryDark,

@@ -1,68 +1,59 @@
-import Slider from '@react-native-community/slider';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
 import { FULL_PCT, PCT_STEP } from '../limits';
-import { colors, MIN_TOUCH_SIZE } from '../theme';
+import { Chip } from './Chip';
 import { layout } from './layout';
 import { Stepper } from './Stepper';
 
-interface Props {
+type Props = PropsWithChildren<{
   label: string;
   value: number;
   minimum: number;
-  /** May refuse `value` by keeping another one. */
+  /** Chips above it are muted but can be pressed, so that the caller can explain the refusal. */
+  limit?: number;
   onChange(value: number): void;
-}
+}>;
 
-/** A slider for large moves, and a stepper for exact ones and for screen readers. */
+const CHIP_PCTS = [10, 20, 30, 40, 50, 60, 70, 80, 90, 100];
+
+/**
+ * Reaches every step in at most two taps. `children` is shown beside the stepper.
+ * It has no slider, because on iOS a scroll that starts on one moves its thumb.
+ */
 export function PercentControl({
   label,
   value,
   minimum,
+  limit = FULL_PCT,
   onChange,
+  children,
 }: Props): ReactElement {
-  // The slider owns its thumb position, so a refused position needs a remount.
-  const [sliderKey, setSliderKey] = useState(0);
-
-  const handleSlidingComplete = (position: number): void => {
-    if (position !== value) {
-      onChange(position);
-      setSliderKey(sliderKey + 1);
-    }
-  };
-
   return (
-    <View style={layout.splitRow}>
-      <View aria-hidden style={styles.track} testID="percent-slider">
-        <Slider
-          key={sliderKey}
+    <View style={layout.tightStack}>
+      <View style={layout.splitRow}>
+        {children}
+        <Stepper
+          label={label}
           value={value}
-          minimumValue={minimum}
-          maximumValue={FULL_PCT}
+          valueText={`${value}%`}
           step={PCT_STEP}
-          tapToSeek
-          minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.border}
-          thumbTintColor={colors.primary}
-          onValueChange={onChange}
-          onSlidingComplete={handleSlidingComplete}
-          style={styles.slider}
+          minimum={minimum}
+          maximum={FULL_PCT}
+          onChange={onChange}
         />
       </View>
-      <Stepper
-        label={label}
-        value={value}
-        valueText={`${value}%`}
-        step={PCT_STEP}
-        minimum={minimum}
-        maximum={FULL_PCT}
-        onChange={onChange}
-      />
+      <View style={layout.wrapRow}>
+        {CHIP_PCTS.map(pct => (
+          <Chip
+            key={pct}
+            label={`${pct}%`}
+            isGridCell
+            isMuted={pct > limit}
+            isSelected={pct === value}
+            onPress={() => onChange(pct)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { flexGrow: 1, flexBasis: 100 },
-  slider: { height: MIN_TOUCH_SIZE },
-});

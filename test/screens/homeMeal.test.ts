@@ -12,7 +12,6 @@ import {
   pressCheckbox,
   pressRadio,
   pressSheetButton,
-  sendEvent,
   typeText,
 } from './support/interactions';
 import { insertHomeMeal, insertPurchase, readTables } from './support/records';
@@ -21,16 +20,6 @@ function expectShare(name, text) {
   expect(getMealLine(name).getByTestId('stepper-value')).toHaveTextContent(
     text,
   );
-}
-
-function getSlider() {
-  return screen.UNSAFE_getByType('RNCSlider');
-}
-
-async function dragSlider(value) {
-  const event = { nativeEvent: { value } };
-  await sendEvent(getSlider(), 'onRNCSliderValueChange', event);
-  await sendEvent(getSlider(), 'onRNCSliderSlidingComplete', event);
 }
 
 describe('a new home meal', () => {
@@ -89,16 +78,16 @@ describe('a new home meal', () => {
     });
   });
 
-  it('refuses a slider position above what remains', async () => {
+  it('refuses a step above what remains', async () => {
     const [porkId] = await insertPurchase([['pork', 7000]]);
     await insertHomeMeal('Stew', [[porkId, 20]]);
     await openMealForm('New home meal');
     await pressCheckbox('pork');
-    await dragSlider(80);
-    await dragSlider(90);
+    await pressButton('80%');
+    await pressButton(t('common.increase', { label: 'pork' }));
 
     expectText('Only 80% left');
-    expect(getSlider()).toHaveProp('value', 80);
+    expectShare('pork', '80%');
     expectFooterTotal('5,600 won');
   });
 
@@ -139,7 +128,7 @@ describe('a new home meal', () => {
     await typeText(t('purchase.amount'), '2000');
     await pressButton('Save');
 
-    await pressButton('25%', getMealLine('tofu'));
+    await pressButton(t('common.increase', { label: 'tofu' }));
     await pressButton('Save');
 
     expect((await readTables()).meals).toMatchObject([
@@ -206,7 +195,7 @@ describe('a saved home meal', () => {
   it('can be edited up to the remaining share plus its own', async () => {
     await openMealDetail('Stew');
     await pressButton('Edit');
-    await dragSlider(90);
+    await pressButton('90%');
     await pressButton('Save');
 
     expect(screen.getByTestId('bill-total')).toHaveTextContent('6,300 won');
@@ -220,7 +209,7 @@ describe('a saved home meal', () => {
     await deleteIngredient(fixture.database, porkId);
     await openMealDetail('Stew');
     await pressButton('Edit');
-    await pressButton('25%');
+    await pressButton('30%');
     expectText('Only 20% left');
 
     await pressButton('10%');

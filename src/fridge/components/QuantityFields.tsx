@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BowlInput } from '../../components/BowlInput';
 import { Card } from '../../components/Card';
 import { FieldHint, FieldLabel } from '../../components/FieldText';
@@ -83,15 +82,14 @@ export function QuantityFields({
           )}
         </>
       ) : (
-        <View style={layout.tightStack}>
+        <PercentControl
+          label={t('ingredient.remaining')}
+          value={payload.remainingShare ?? derivedShare}
+          minimum={0}
+          onChange={pct => form.updateValues({ remainingText: String(pct) })}
+        >
           <FieldLabel text={t('ingredient.remaining')} />
-          <PercentControl
-            label={t('ingredient.remaining')}
-            value={payload.remainingShare ?? derivedShare}
-            minimum={0}
-            onChange={pct => form.updateValues({ remainingText: String(pct) })}
-          />
-        </View>
+        </PercentControl>
       )}
     </Card>
   );

@@ -26,7 +26,6 @@ interface Props extends DraftLine {
   onRemove(ingredientId: string): void;
 }
 
-const QUICK_PCTS = [10, 25, 50];
 const QUICK_BOWL_COUNTS = [1, 2];
 /** More rice than this is not finished in one meal. */
 const MAX_REST_BOWL_COUNT = 6;
@@ -51,30 +50,28 @@ export const MealLineCard = memo(
       }
     };
 
-    const shareChips = (
-      <View style={layout.wrapRow}>
-        {(isRice ? QUICK_BOWL_COUNTS : QUICK_PCTS).map(quickShare => (
-          <Chip
-            key={quickShare}
-            label={formatShare(t, isRice, quickShare)}
-            isSelected={share === quickShare}
-            onPress={() => requestShare(quickShare)}
-          />
-        ))}
-        {(!isRice || shareLimit <= MAX_REST_BOWL_COUNT) && (
-          <Chip
-            label={t('shares.useRest')}
-            isSelected={share === shareLimit}
-            onPress={() => requestShare(shareLimit)}
-          />
-        )}
-      </View>
+    const restChip = (
+      <Chip
+        label={t('shares.useRest')}
+        isSelected={share === shareLimit}
+        onPress={() => requestShare(shareLimit)}
+      />
     );
 
     const renderControls = (): ReactElement =>
       isRice ? (
         <View style={layout.splitRow}>
-          {shareChips}
+          <View style={layout.wrapRow}>
+            {QUICK_BOWL_COUNTS.map(bowlCount => (
+              <Chip
+                key={bowlCount}
+                label={formatShare(t, true, bowlCount)}
+                isSelected={share === bowlCount}
+                onPress={() => requestShare(bowlCount)}
+              />
+            ))}
+            {shareLimit <= MAX_REST_BOWL_COUNT && restChip}
+          </View>
           <Stepper
             label={name}
             value={share}
@@ -86,15 +83,15 @@ export const MealLineCard = memo(
           />
         </View>
       ) : (
-        <>
-          <PercentControl
-            label={name}
-            value={share}
-            minimum={PCT_STEP}
-            onChange={requestShare}
-          />
-          {shareChips}
-        </>
+        <PercentControl
+          label={name}
+          value={share}
+          minimum={PCT_STEP}
+          limit={shareLimit}
+          onChange={requestShare}
+        >
+          {restChip}
+        </PercentControl>
       );
 
     return (
