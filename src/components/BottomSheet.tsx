@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
+  Pressable,
   ScrollView,
   StyleSheet,
   View,
@@ -32,9 +33,16 @@ export function BottomSheet({
     <Modal
       accessibilityLabel={title}
       isVisible={isVisible}
-      onBackdropPress={onClose}
+      // Screen readers use the close button; the default backdrop is an unlabelled control.
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
       onBackButtonPress={onClose}
-      backdropOpacity={0.45}
       animationInTiming={ANIMATION_DURATION_MS}
       animationOutTiming={ANIMATION_DURATION_MS}
       backdropTransitionInTiming={ANIMATION_DURATION_MS}
@@ -69,6 +77,7 @@ export function BottomSheet({
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     maxHeight: '85%',

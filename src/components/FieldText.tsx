@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 export function FieldLabel({ text }: { text: string }): ReactElement {
@@ -22,6 +23,7 @@ export function FieldErrorText({
 }: {
   text?: string | null;
 }): ReactElement | null {
+  useAnnouncement(text);
   return text ? (
     <AppText role="alert" variant="smallStrong" color="danger">
       {text}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, radii, spacing, tones } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -27,6 +28,7 @@ export function Notice({
   onPress,
   actionIcon = 'chevron-forward',
 }: Props): ReactElement {
+  useAnnouncement(tone === 'danger' ? message : null);
   const { foreground, background } = tones[tone];
   const style = [
     layout.row,

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { colors } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { layout } from './layout';
+import { Notice } from './Notice';
+import { Spinner } from './Spinner';
 
 interface Props<Data> {
   /** `data` is undefined until it loads, and null for a record that was deleted. */
@@ -17,15 +17,7 @@ interface Props<Data> {
 }
 
 export function LoadingIndicator(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={colors.primary}
-      style={layout.fill}
-    />
-  );
+  return <Spinner style={layout.fill} />;
 }
 
 /** Renders the loading, error and missing states of a query, or `children`. */
@@ -34,7 +26,7 @@ export function QueryContent<Data>({
   children,
 }: Props<Data>): ReactNode {
   const { t } = useTranslation();
-  if (query.isError) {
+  if (query.isError && query.data === undefined) {
     return (
       <EmptyState icon="alert-circle-outline" message={t('errors.loadFailed')}>
         <Button label={t('common.retry')} onPress={query.refetch} />
@@ -46,5 +38,21 @@ export function QueryContent<Data>({
       <EmptyState icon="trash-outline" message={t('errors.recordDeleted')} />
     );
   }
-  return query.data === undefined ? <LoadingIndicator /> : children(query.data);
+  if (query.data === undefined) {
+    return <LoadingIndicator />;
+  }
+  // A failed refetch keeps its data, so that an open form stays mounted.
+  return (
+    <>
+      {query.isError && (
+        <Notice
+          tone="warning"
+          message={t('errors.refreshFailed')}
+          actionIcon="refresh"
+          onPress={() => query.refetch()}
+        />
+      )}
+      {children(query.data)}
+    </>
+  );
 }

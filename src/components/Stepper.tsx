@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { colors, radii } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -26,6 +27,14 @@ export function Stepper({
   onChange,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const [wasPressed, setWasPressed] = useState(false);
+  useAnnouncement(wasPressed ? valueText : null);
+
+  const handleStep = (change: number): void => {
+    setWasPressed(true);
+    onChange(Math.min(maximum, Math.max(minimum, value + change)));
+  };
+
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -33,10 +42,9 @@ export function Stepper({
         color="primaryOnTint"
         label={t('common.decrease', { label })}
         isDisabled={value <= minimum}
-        onPress={() => onChange(Math.max(minimum, value - step))}
+        onPress={() => handleStep(-step)}
       />
       <AppText
-        aria-live="polite"
         variant="bodyStrong"
         color="primaryOnTint"
         isCentered
@@ -50,7 +58,7 @@ export function Stepper({
         color="primaryOnTint"
         label={t('common.increase', { label })}
         isDisabled={value >= maximum}
-        onPress={() => onChange(Math.min(maximum, value + step))}
+        onPress={() => handleStep(step)}
       />
     </View>
   );

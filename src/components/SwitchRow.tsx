@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 import { colors } from '../theme';
 import { layout } from './layout';
 import { SummaryLine } from './SummaryLine';
@@ -23,13 +23,16 @@ export function SwitchRow({
     <View style={layout.row}>
       <SummaryLine title={label} caption={hint} />
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         disabled={isDisabled}
         onValueChange={onChange}
+        style={styles.control}
         thumbColor={colors.surface}
         trackColor={{ false: colors.textSecondary, true: colors.primary }}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ control: { alignSelf: 'center' } });

@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
   TextInput,
@@ -55,6 +56,7 @@ export function TextField({
   onBlur,
   ...props
 }: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const { fontScale } = useWindowDimensions();
 
@@ -72,6 +74,9 @@ export function TextField({
         maxFontSizeMultiplier={maxFontScales.content}
         placeholderTextColor={colors.textSecondary}
         returnKeyType="done"
+        inputAccessoryViewButtonLabel={t(
+          props.returnKeyType === 'next' ? 'common.next' : 'common.done',
+        )}
         multiline={isWrapping}
         scrollEnabled={!isWrapping}
         blurOnSubmit

@@ -63,6 +63,7 @@ export function TabNavigator(): ReactElement {
         return {
           headerShown: false,
           title: t(`tabs.${route.name}`),
+          tabBarAccessibilityLabel: t(`tabs.${route.name}`),
           tabBarIcon: createIconRenderer(
             route.name,
             routes[index].key === route.key,

@@ -87,7 +87,11 @@ export function useReceiptImport(): ReceiptImport {
       return null;
     }
     cancelImport();
-    return applyReadResult(draft, result);
+    try {
+      return applyReadResult(draft, result);
+    } catch {
+      return { draft, problem: 'failed' };
+    }
   };
 
   return { progress, importImages, cancelImport };

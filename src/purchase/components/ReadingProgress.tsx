@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { Spinner } from '../../components/Spinner';
 import type { ReadProgress } from '../../services/receiptService';
-import { colors } from '../../theme';
 
 interface Props extends ReadProgress {
   onCancel(): void;
@@ -22,11 +21,7 @@ export function ReadingProgress({
       : t('purchase.readingMany', { imageNumber, imageCount });
   return (
     <EmptyState icon="scan-outline" message={message}>
-      <ActivityIndicator
-        aria-label={message}
-        size="large"
-        color={colors.primary}
-      />
+      <Spinner />
       <Button variant="neutral" label={t('common.cancel')} onPress={onCancel} />
     </EmptyState>
   );

@@ -105,7 +105,7 @@ export function AddPurchaseScreen({
     }
     setIsCameraOpen(false);
     setProblem(outcome.problem);
-    if (outcome.problem === 'failed') {
+    if (outcome.problem === 'failed' && draft.rows.length === 0) {
       form.addRow();
     } else if (outcome.draft !== draft) {
       form.actions.updateDraft(outcome.draft);

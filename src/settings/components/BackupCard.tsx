@@ -2,12 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FieldErrorText } from '../../components/FieldText';
 import { showSuccessMessage } from '../../components/FlashHost';
 import { layout } from '../../components/layout';
+import { Spinner } from '../../components/Spinner';
 import { SummaryLine } from '../../components/SummaryLine';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useConfirmation } from '../../context/ConfirmationContext';
@@ -19,7 +20,6 @@ import {
   pickBackup,
   restoreBackup,
 } from '../../services/backupService';
-import { colors } from '../../theme';
 import { BackupError } from '../backup/backupFormat';
 
 type Operation = 'export' | 'import';
@@ -75,16 +75,13 @@ export function BackupCard(): ReactElement {
         : importBackup(),
   });
 
+  const importErrorMessage = variables === 'import' ? errorMessage : null;
+
   return (
     <Card>
       <View style={layout.row}>
         <SummaryLine title={t('backup.title')} caption={t('backup.hint')} />
-        {isPending && (
-          <ActivityIndicator
-            aria-label={t('common.loading')}
-            color={colors.primary}
-          />
-        )}
+        {isPending && <Spinner size="small" />}
       </View>
       <Button
         icon="share-outline"
@@ -100,7 +97,7 @@ export function BackupCard(): ReactElement {
         onPress={() => startOperation('import')}
       />
       <FieldErrorText
-        text={error ? describeError(t, error, variables) : errorMessage}
+        text={error ? describeError(t, error, variables) : importErrorMessage}
       />
     </Card>
   );

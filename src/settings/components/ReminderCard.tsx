@@ -18,6 +18,11 @@ export function ReminderCard(): ReactElement {
   const { remindersOn } = useSettings();
   const { runWrite, errorMessage } = useWrite();
   const [wasRefused, setWasRefused] = useState(false);
+  // The native switch reverts unless `value` follows the tap in the same render.
+  const [pendingValue, setPendingValue] = useState<boolean | null>(null);
+  if (pendingValue === remindersOn) {
+    setPendingValue(null);
+  }
   // Access can also be missing while the toggle is on: it was revoked, or a backup switched it on.
   const { data: isGranted } = useQuery({
     queryKey: [
@@ -30,13 +35,17 @@ export function ReminderCard(): ReactElement {
   });
 
   const handleChange = async (isOn: boolean): Promise<void> => {
+    setPendingValue(isOn);
     const isRefused =
       isOn && !(await permissions.requestNotifications().catch(() => false));
     setWasRefused(isRefused);
-    if (!isRefused) {
-      await runWrite(database =>
+    const isSaved =
+      !isRefused &&
+      (await runWrite(database =>
         updateSettings(database, { remindersOn: isOn }),
-      );
+      ));
+    if (!isSaved) {
+      setPendingValue(null);
     }
   };
 
@@ -45,7 +54,7 @@ export function ReminderCard(): ReactElement {
       <SwitchRow
         label={t('settings.reminders')}
         hint={t('settings.remindersHint')}
-        value={remindersOn}
+        value={pendingValue ?? remindersOn}
         onChange={handleChange}
       />
       {isGranted === false && (wasRefused || remindersOn) && (
