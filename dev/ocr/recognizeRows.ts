@@ -21,6 +21,8 @@ export async function startOcrWorker(assetPaths: AssetPaths): Promise<Worker> {
     preserve_interword_spaces: '1',
     // Sauvola's local threshold keeps text in shadows.
     thresholding_method: '2',
+    // Diagnostics would otherwise be logged as console errors.
+    debug_file: '/dev/null',
   });
   return worker;
 }

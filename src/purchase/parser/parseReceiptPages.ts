@@ -10,7 +10,11 @@ import { markOverlaps } from './overlap/markOverlaps';
 import { cleanItemNames } from './paper/cleanItemNames';
 import { readPaperPages } from './paper/readPaperPages';
 import { readDate } from './readDate';
-import { readOrderStore, readReceiptStore } from './readStore';
+import {
+  readLabelledStore,
+  readOrderStore,
+  readReceiptStore,
+} from './readStore';
 import { reconcileBill, type ReconciledBill } from './reconcile/reconcileBill';
 import { removeSpaces } from './text/compareText';
 
@@ -83,9 +87,11 @@ export function parseReceiptPages(
   );
   return {
     source: isOrder ? 'screenshot' : 'receipt',
-    store: isOrder
-      ? readOrderStore(compactText)
-      : readReceiptStore(normalizedPages, bill),
+    store:
+      readLabelledStore(lines) ??
+      (isOrder
+        ? readOrderStore(compactText)
+        : readReceiptStore(normalizedPages, bill)),
     date: readDate(lines),
     paidTotal: bill.paidTotal,
     rows: buildRows({ ...bill, entries: applyVoids(bill.entries) }),

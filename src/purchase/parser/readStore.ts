@@ -70,17 +70,22 @@ function selectHeaderLines(
   return endIndex === -1 ? headerLines : headerLines.slice(0, endIndex);
 }
 
-/** Returns a labelled store name, or else the header line most like one. */
-export function readReceiptStore(
-  pages: readonly Line[][],
-  bill: Bill,
-): string | null {
-  for (const { text } of pages.flat()) {
-    const name = cleanStoreName(STORE_LABEL.exec(text)?.[1] ?? '');
+export function readLabelledStore(lines: readonly Line[]): string | null {
+  for (const { text } of lines) {
+    const match = STORE_LABEL.exec(text);
+    const name = match ? cleanStoreName(match[1]) : '';
     if (extractLetters(name).length >= 2) {
       return name.slice(0, MAX_STORE_LENGTH);
     }
   }
+  return null;
+}
+
+/** Returns the header line that is most like a store's name. */
+export function readReceiptStore(
+  pages: readonly Line[][],
+  bill: Bill,
+): string | null {
   const names = selectHeaderLines(pages, bill).map(line =>
     cleanStoreName(line.text),
   );
