@@ -4,6 +4,7 @@ import {
   disassembleCompleteCharacter,
 } from 'es-hangul';
 import { normalizeName } from './ingredientMatcher';
+import { cleanName } from './names';
 
 // NFKC maps a typed consonant (ㄱ, U+3131) to a conjoining initial (U+1100).
 const FIRST_INITIAL_CODE = 0x1100;
@@ -102,7 +103,10 @@ function buildCharacterPattern(
  * the last syllable may be half-composed. Every other character is literal.
  */
 export function createNameFilter(query: string): (name: string) => boolean {
-  const text = normalizeSearchText(query).replace(PENDING_VOWEL_PATTERN, '$1');
+  const text = normalizeSearchText(cleanName(query)).replace(
+    PENDING_VOWEL_PATTERN,
+    '$1',
+  );
   if (text === '') {
     return () => true;
   }

@@ -5,7 +5,6 @@ import {
   RecordNotFoundError,
 } from '../database/tables';
 import { indexById } from '../collections';
-import { cleanName } from '../names';
 import { createNameFilter } from '../nameSearch';
 import type { SqlExecutor } from '../types/adapters';
 import type { Ingredient, MealLine } from '../types/entities';
@@ -81,7 +80,7 @@ export async function listUsedUpIngredients(
     "SELECT id, name FROM ingredients WHERE status = 'usedUp' ORDER BY addedAt DESC, rowid LIMIT ? OFFSET ?",
     [scanLimit + 1, offset],
   );
-  const matchesName = createNameFilter(cleanName(searchText));
+  const matchesName = createNameFilter(searchText);
   const matchingIds: string[] = [];
   let scannedCount = 0;
   for (const { id, name } of candidates.slice(0, scanLimit)) {
