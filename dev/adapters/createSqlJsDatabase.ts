@@ -1,4 +1,5 @@
 import type { Database as Connection } from 'sql.js';
+import { createSerialQueue } from '../../src/native/serialQueue';
 import type { Database, SqlExecutor, SqlValue } from '../../src/types/adapters';
 
 /** Adapts sql.js with the phone driver's single queue. `afterCommit` runs inside that queue. */
@@ -6,14 +7,7 @@ export function createSqlJsDatabase(
   connection: Connection,
   afterCommit?: () => Promise<void>,
 ): Database {
-  let queueTail: Promise<unknown> = Promise.resolve();
-  const enqueueTask = <Result>(
-    task: () => Promise<Result>,
-  ): Promise<Result> => {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  };
+  const enqueueTask = createSerialQueue();
   const enableForeignKeys = (): void => {
     connection.run('PRAGMA foreign_keys = ON');
   };

@@ -16,7 +16,7 @@ export async function openBrowserDatabase(
     initSqlJs({ locateFile: () => wasmUrl }),
     get<Uint8Array>(name),
   ]);
-  const connection = new SQL.Database(snapshot);
+  let connection = new SQL.Database(snapshot);
   // A tab with an outdated copy would overwrite another tab's snapshot.
   const channel = new BroadcastChannel(name);
   channel.onmessage = () => location.reload();
@@ -24,15 +24,27 @@ export async function openBrowserDatabase(
   const saveSnapshot = async (): Promise<void> => {
     // export() reopens the connection, so the count covers only unsaved changes.
     const [[changeCount]] = connection.exec('SELECT total_changes()')[0].values;
-    if (changeCount !== 0) {
-      await set(name, connection.export());
-      channel.postMessage('changed');
+    if (changeCount === 0) {
+      return;
     }
+    try {
+      await set(name, connection.export());
+    } catch (error) {
+      // The write is reported as failed, so it must not stay in memory.
+      connection = new SQL.Database(await get<Uint8Array>(name));
+      database = createSqlJsDatabase(connection, saveSnapshot);
+      throw error;
+    }
+    channel.postMessage('changed');
   };
+  let database = createSqlJsDatabase(connection, saveSnapshot);
 
   if (!snapshot && populateDatabase) {
     await populateDatabase(createSqlJsDatabase(connection));
     await saveSnapshot();
   }
-  return createSqlJsDatabase(connection, saveSnapshot);
+  return {
+    execute: (sql, params) => database.execute(sql, params),
+    transaction: callback => database.transaction(callback),
+  };
 }

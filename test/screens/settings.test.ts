@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { createZip, openZip } from '../../dev/adapters/zipArchive';
+import { createZip } from '../../dev/adapters/zipArchive';
+import { openFakeArchive } from '../fakes/openFakeArchive';
 import { createBackup } from '../../src/services/backupService';
 import { fixture, renderApp, resumeApp, t } from './support/appFixture';
 import {
@@ -39,7 +40,7 @@ async function deleteAllData() {
 
 function importArchive(bytes) {
   fixture.adapters.backupArchive.pickArchive.mockResolvedValueOnce(
-    openZip(bytes),
+    openFakeArchive(bytes),
   );
   return pressButton('Import backup');
 }
