@@ -1,5 +1,6 @@
 import { isUncertain, type Entry, type Line } from './entries';
 import { DISCOUNT_WORDS } from './keywords/receiptKeywords';
+import { PAYMENT_DISCOUNT } from './keywords/summaryKeywords';
 import { allocateProRata, sumBy } from './numbers';
 import type { ReconciledBill } from './reconcile/reconcileBill';
 import { extractLetters } from './text/compareText';
@@ -92,6 +93,7 @@ export function allocateDiscounts(
   const itemCountsByLine = new Map<Line | undefined, number>();
   // The number of items up to the one that a discount row would be under.
   let itemCount = 0;
+  const lastEntry = bill.entries[bill.entries.length - 1];
   bill.entries.forEach(entry => {
     if (entry.kind === 'item') {
       const letters = extractLetters(entry.name);
@@ -117,7 +119,16 @@ export function allocateDiscounts(
         .reverse();
       const targets = selectTargets(entry, candidates);
       const isGroupGuessed = new Set(targets.map(getUnitPrice)).size > 1;
-      addDiscount(targets, entry.amount, isUncertain(entry) || isGroupGuessed);
+      const mayCoverAll =
+        entry === lastEntry &&
+        items.length > 1 &&
+        entry.name.endsWith('할인') &&
+        PAYMENT_DISCOUNT.test(entry.name);
+      addDiscount(
+        targets,
+        entry.amount,
+        isUncertain(entry) || isGroupGuessed || mayCoverAll,
+      );
     }
   });
   if (bill.discountRows.length > 0) {

@@ -7,7 +7,7 @@ import {
   type Page,
   type SummaryRow,
 } from './entries';
-import { FEE_LABEL } from './keywords/summaryKeywords';
+import { CHARGE_LABEL, FEE_LABEL } from './keywords/summaryKeywords';
 import { calculateSimilarity, extractLetters } from './text/compareText';
 
 const MIN_NAME_SIMILARITY = 0.75;
@@ -69,6 +69,23 @@ function createFeeEntry({ line, name, amount, role }: SummaryRow): Entry {
     : addAlternative(entry, 'strayRow', { kind: 'noise' });
 }
 
+/** A bag or deposit in the totals block repeats an item, unless the total adds it. */
+function createOptionalCharge({
+  line,
+  name,
+  amount,
+  role,
+}: SummaryRow): Entry[] {
+  if (
+    (role !== 'unknown' && role !== 'other') ||
+    !CHARGE_LABEL.test(extractLetters(name))
+  ) {
+    return [];
+  }
+  const entry = createEntry({ line, name, amount, kind: 'noise', isFee: true });
+  return [addAlternative(entry, 'strayRow', { kind: 'item' })];
+}
+
 /** Concatenates the pages. Fees of the totals block become entries. */
 export function joinPages(pages: readonly Page[]): Bill {
   const rows = removeRepeatedRows(
@@ -77,7 +94,10 @@ export function joinPages(pages: readonly Page[]): Bill {
   return {
     entries: pages
       .flatMap((page, index) => completeSplitItem(page, pages[index - 1]))
-      .concat(rows.filter(isFeeRow).map(createFeeEntry))
+      .concat(
+        rows.filter(isFeeRow).map(createFeeEntry),
+        rows.flatMap(createOptionalCharge),
+      )
       .sort((first, second) => compareLines(first.line, second.line)),
     summaryRows: rows.filter(row => !isFeeRow(row)),
   };

@@ -19,14 +19,14 @@ const NUMBER_REPLACEMENTS: readonly Replacement[] = [
   [/[-=_.]{4,}/g, ' '],
   // A misread `원`.
   [/(\d{3})[와-왼운-윈권](?=\)?$| )/g, '$1원'],
-  // `16, 980` and `16 ,980`.
+  // `12, 300` and `12 ,300`.
   [
     /((?:^|[^\d,.])[1-9]\d{0,2})(?:[,.] | , ?)(\d{3})(?=1?(?:$|[ 원*#T)-]))/g,
     '$1,$2',
   ],
   // A barcode or an amount that is joined to the next amount.
   [/(\b\d{13}|\d,\d{3})(?=[1-9]\d{0,2},\d{3})/g, '$1 '],
-  // `1×12,670`.
+  // `2×4,500`.
   [/((?:^| )\d{1,3}) ?[x×][ /]?(?=\d{1,3}[,.]\d{3}|\d{3} )/gi, '$1x '],
   // `x 2 7,000`.
   [/ [x×] (?=\d{1,2}개? \d)/gi, ' x'],
@@ -36,6 +36,9 @@ const NUMBER_REPLACEMENTS: readonly Replacement[] = [
     '$1 $2',
   ],
   [/([가-힣]:)(?=-?\d+원?$)/g, '$1 '],
+  [/([가-힣])(?=\d{3,}원$)/g, '$1 '],
+  // A discount in accounting brackets.
+  [/(할인|discount) ?\(([\d,]{3,})\)$/gi, '$1 -$2'],
   // A spaced minus before the last amount.
   [/(^| )- (?=\d[\d,.]* ?원?[^\d가-힣]{0,3}$)/g, '$1-'],
 ];
@@ -43,6 +46,9 @@ const NUMBER_REPLACEMENTS: readonly Replacement[] = [
 /** The end of an item's columns, when another row follows on the same line. */
 const MERGED_ROW_BOUNDARY =
   /( \d{1,2} [1-9]\d{0,2},\d{3}[ *#]{0,3}) (?=0\d{1,2}[ *]{0,2}[가-힣A-Z]|(?:\d\d)?[ *[(-]{0,2}[가-힣A-Za-z].* (?:-\d{3}|-?\d{1,3},\d{3}))/g;
+
+/** The end of an item's three columns, when its discount follows on the same line. */
+const MERGED_DISCOUNT_BOUNDARY = /(,\d{3} \d{1,2} [\d,]{5,}) (?=-[\d,]{3,}$)/;
 
 function applyReplacements(
   text: string,
@@ -79,7 +85,10 @@ export function normalizeLines(
   return rawLines
     .flatMap(rawLine => rawLine.trim().split(/[\r\n]+/))
     .flatMap(rawText =>
-      normalizeText(rawText).replace(MERGED_ROW_BOUNDARY, '$1\n').split('\n'),
+      normalizeText(rawText)
+        .replace(MERGED_ROW_BOUNDARY, '$1\n')
+        .replace(MERGED_DISCOUNT_BOUNDARY, '$1\n')
+        .split('\n'),
     )
     .map((text, lineIndex) => ({
       imageIndex,

@@ -22,6 +22,10 @@ const DATE_FORMATS: readonly { pattern: RegExp; score: number }[] = [
     score: 3,
   },
   { pattern: /(?:일[시자]?|날짜)[ :\]]*(?:20)?(\d\d)(\d\d)(\d\d)/, score: 2 },
+  {
+    pattern: /(?:^|[\]: ])(\d\d)(\d\d)(\d\d)(?:-\d| ?\([월화수목금토일]\))/,
+    score: 1,
+  },
   // A receipt number or a barcode that starts with the date.
   { pattern: /(?:^|[^\dA-Z])20([1-3]\d)(\d\d)(\d\d)(?:$|\D|\d{6})/, score: 1 },
 ];

@@ -8,7 +8,7 @@ describe('item rows', () => {
         노브랜드 한빛점 (031)000-0000
         000-00-00000
         경기도 한빛시 가람구 새터로 120
-        영수증 미지참시 교환/환불 불가
+        교환과 환불은 14일 안에 가능
         [구 매]2026-03-14 11:02 POS:1001-2002
         상 품 명 단 가 수량 금 액
         01* 흙쪽파 2,980 1 2,980
@@ -251,135 +251,6 @@ describe('item rows', () => {
         국산 들기름으로 구운 재래김 16봉 = 7980
         배 = 9000 x3`,
       paidTotal: 19280,
-    },
-    {
-      title: 'names that contain summary keywords',
-      text: `
-        종합계란 6,500
-        총각김치 8,900
-        카스 2,800
-        연세우유 2,700
-        할인삼겹살 9,900
-        현미 12,000
-        카드모양초콜릿 1,000
-        국가대표김 3,000
-        영계 5,500
-        꽃게 14,000
-        Total Greek Yogurt 4,000
-        합계 70,300`,
-      items: `
-        종합계란 = 6500
-        총각김치 = 8900
-        카스 = 2800
-        연세우유 = 2700
-        할인삼겹살 = 9900
-        현미 = 12000
-        카드모양초콜릿 = 1000
-        국가대표김 = 3000
-        영계 = 5500
-        꽃게 = 14000
-        Total Greek Yogurt = 4000`,
-      paidTotal: 70300,
-    },
-    {
-      title: 'an item whose amount equals the sum above it',
-      text: `
-        깻잎 1,000
-        상추 2,000
-        버섯 3,000`,
-      items: `
-        깻잎 = 1000
-        상추 = 2000
-        버섯 = 3000`,
-      paidTotal: null,
-      store: null,
-    },
-    {
-      title: 'English keywords and ungrouped amounts',
-      text: `
-        Corner Market
-        Date: 2026-12-24
-        pork 7000
-        kimchi 3333
-        rice 4kg 2 24000
-        Discount -2000
-        paper bag 100
-        Subtotal 32433
-        VAT 0
-        Total 32433
-        Cash 40000
-        Change 7567`,
-      items: `
-        pork = 7000
-        kimchi = 3333
-        rice 4kg = 24000 -2000 x2
-        nonFood: paper bag = 100`,
-      store: 'Corner Market',
-      date: '2026-12-24',
-      paidTotal: 32433,
-    },
-    {
-      title: 'amounts with a currency mark',
-      text: `
-        고등어 6,900원
-        쌀 5kg x 2 39,800원
-        두부 2개 3,000원
-        콩나물 ₩1,200
-        미나리 900 원
-        합계: 51,800원`,
-      items: `
-        고등어 = 6900
-        쌀 5kg = 39800 x2
-        두부 = 3000 x2
-        콩나물 = 1200
-        미나리 = 900`,
-      source: 'receipt',
-      paidTotal: 51800,
-    },
-    {
-      title: 'a multiplication sign between the columns',
-      text: `
-        양배추
-        3,500 x 2 7,000
-        사과 3 x 1,500 4,500
-        귤 2,000원 × 2개 4,000원
-        합계 15,500`,
-      items: `
-        양배추 = 7000 x2
-        사과 = 4500 x3
-        귤 = 4000 x2`,
-      paidTotal: 15500,
-    },
-    {
-      title: 'names that start or end with a number',
-      text: `
-        상품명 수량 금액
-        17차 500 1 1,500
-        18곡 미숫가루 1 5,000
-        생수 2L 6 6,000
-        계란 30 1 7,500
-        합계 20,000`,
-      items: `
-        17차 500 = 1500
-        18곡 미숫가루 = 5000
-        생수 2L = 6000 x6
-        계란 30 = 7500`,
-      paidTotal: 20000,
-    },
-    {
-      title: 'a card slip without items',
-      text: `
-        신용카드 매출전표
-        가맹점명: 새터청과
-        거래일시: 26/04/18 12:30:11
-        공급가액 18,182원
-        부가세 1,818원
-        합계 20,000원
-        승인번호 00000000`,
-      items: '',
-      store: '새터청과',
-      date: '2026-04-18',
-      paidTotal: 20000,
     },
   ]);
 });

@@ -21,6 +21,8 @@ interface OrientedBox {
 
 const AMOUNT_ONLY = /^-?\d{1,3}(?:[,.] ?\d{3}){1,2}$/;
 
+const MAX_INVERSION_SCORE = 2;
+
 function getLength({ x, y }: Point): number {
   return Math.sqrt(x * x + y * y);
 }
@@ -104,34 +106,43 @@ function hasSwappedEdges(boxes: readonly OrientedBox[]): boolean {
   );
 }
 
-/** Amounts are right of names. Without amounts, the engine's order is top down. */
-function isUpsideDown(boxes: readonly TextBox[]): boolean {
+/**
+ * Returns from -2 (upright) to 2 (upside down). On an upright receipt, amounts
+ * are right of names and the engine's order is top down.
+ */
+function scoreInversion(boxes: readonly TextBox[]): number {
   const amountBoxes = boxes.filter(box => AMOUNT_ONLY.test(box.text));
-  if (amountBoxes.length === 0) {
-    return boxes[0].centerY > boxes[boxes.length - 1].centerY;
-  }
-  return (
-    sumBy(amountBoxes, box => box.centerX) / amountBoxes.length <
-    sumBy(boxes, box => box.centerX) / boxes.length
-  );
+  const getMeanX = (group: readonly TextBox[]): number =>
+    sumBy(group, box => box.centerX) / group.length;
+  const orderScore =
+    Math.sign(boxes[0].centerY - boxes[boxes.length - 1].centerY) / 2;
+  // An order screen prints its prices, followed by `원`, on the left.
+  const isReceipt =
+    amountBoxes.length >
+    2 * boxes.filter(box => box.text.startsWith('원')).length + 1;
+  return isReceipt
+    ? orderScore + 1.5 * Math.sign(getMeanX(boxes) - getMeanX(amountBoxes))
+    : orderScore;
 }
 
 /** Removes the page's rotation. Every fragment must satisfy `hasGeometry`. */
 export function createUprightBoxes(
   fragments: readonly TextFragment[],
 ): TextBox[] {
-  const boxes = fragments.map(createOrientedBox);
-  if (!hasSwappedEdges(boxes)) {
-    return projectBoxes(boxes, estimateReadingAngle(boxes));
-  }
-  const swappedBoxes = boxes.map(box => ({
-    ...box,
-    baseline: box.side,
-    side: box.baseline,
-  }));
-  const angle = estimateReadingAngle(swappedBoxes);
-  const projectedBoxes = projectBoxes(swappedBoxes, angle);
-  return isUpsideDown(projectedBoxes)
-    ? projectBoxes(swappedBoxes, angle + Math.PI)
+  const engineBoxes = fragments.map(createOrientedBox);
+  const isSideways = hasSwappedEdges(engineBoxes);
+  const boxes = isSideways
+    ? engineBoxes.map(box => ({
+        ...box,
+        baseline: box.side,
+        side: box.baseline,
+      }))
+    : engineBoxes;
+  const angle = estimateReadingAngle(boxes);
+  const projectedBoxes = projectBoxes(boxes, angle);
+  // A plausible corner order is overruled only when every cue contradicts it.
+  const minScore = isSideways ? 0 : MAX_INVERSION_SCORE;
+  return boxes.length > 0 && scoreInversion(projectedBoxes) >= minScore
+    ? projectBoxes(boxes, angle + Math.PI)
     : projectedBoxes;
 }

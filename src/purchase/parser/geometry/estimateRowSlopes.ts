@@ -7,12 +7,12 @@ const SLOPE_COUNT = 2 * ZERO_SLOPE_INDEX + 1;
 /** In text heights. */
 const BAND_HEIGHT = 2;
 /** The vertical offset, in text heights, at which a vote reaches 0. */
-const VOTE_TOLERANCE = 0.45;
+const VOTE_TOLERANCE = 0.7;
 /** The score lost per `SLOPE_STEP` of change between adjacent bands. */
-const SLOPE_CHANGE_PENALTY = 0.25;
+const SLOPE_CHANGE_PENALTY = 0.15;
 /** The score lost per band and per `SLOPE_STEP` of distance from slope 0. */
-const SLOPE_PENALTY = 0.02;
-const BASELINE_VOTE_WEIGHT = 0.5;
+const SLOPE_PENALTY = 0.01;
+const BASELINE_VOTE_WEIGHT = 1;
 
 /** Adds a triangular vote for the slope `deltaY / deltaX` to `scores`. */
 function addVote(
@@ -73,6 +73,10 @@ export function estimateRowSlopes(
   pairs: readonly BoxPair[],
   textHeight: number,
 ): number[] {
+  // Boxes that are all parallel are probably axis-aligned hulls.
+  const baselineWeight = boxes.some(box => Math.abs(box.slope) > SLOPE_STEP)
+    ? BASELINE_VOTE_WEIGHT
+    : 0;
   const bandScores: number[][] = [];
   let bandTop = -Infinity;
   const bandIndexes = boxes.map(box => {
@@ -83,7 +87,7 @@ export function estimateRowSlopes(
     const bandIndex = bandScores.length - 1;
     const deltaX = box.width / textHeight;
     const deltaY = box.slope * deltaX;
-    addVote(bandScores[bandIndex], deltaX, deltaY, BASELINE_VOTE_WEIGHT);
+    addVote(bandScores[bandIndex], deltaX, deltaY, baselineWeight);
     return bandIndex;
   });
   pairs.forEach(({ leftIndex, rightIndex }) => {

@@ -5,6 +5,7 @@ import { createPattern } from './createPattern';
 export const ORDER_SCREEN = createPattern(`
   주문(?:내역|상세|상품|목록|정보|완료|번호|일) 배[송달](?:완료|중|조회|정보|비|팁|준비)
   (?:샛별|새벽|쓱|매직|당일)배송 로켓 장바구니 바로구매 구매확정 결제정보
+  order(?:details|summary|history)
 `);
 
 /** The status of the items below it. */
@@ -19,7 +20,7 @@ export const SCREEN_CONTROLS = createPattern(String.raw`
   결제(?:정보|수단|방법|일|내역|하기) 배[송달](?:조회|정보|지|현황|요청|상품|주소|메모)
   ^[^가-힣]*(?:[가-힣]{0,6}배송|로켓(?:프레시|와우|새벽|내일|직구)?)[^가-힣]*[건개]?$
   장바구니 바로구매 구매하기 다시담기 상품담기 펼치기 더보기 상세보기 문의 반품 영수증
-  검색 (?:리뷰|후기)(?:쓰|작성|보기|를) (?:전체|선택)(?:선택|삭제) 옵션변경 판매[자처]
+  검색 (?:리뷰|후기)(?:쓰|작성|보기|를) (?:전체|선택)(?:선택|삭제) 옵션변경 판매[자처](?!로켓.)
   받는분 받는사람 연락처 적립 이상(?:구매|주문|무료) ^[^가-힣]*(?:접기|담기|재구매|재주문|상품정보)[^가-힣]*$
   \d{4}[./-]\d{1,2}[./-]\d \d:\d\d ^총?\d+건$
 `);
@@ -51,6 +52,10 @@ export const PRICE_LABELS =
 /** Matched with spaces: words after an amount that is not a price. */
 export const OFFER_SUFFIX =
   /^ ?(?:이상|할인|쿠폰|결제|주문(?!취소)|구매(?!확정)|더|절약|혜택)/;
+
+/** Matched with spaces: a delivery badge before a name. */
+export const DELIVERY_BADGE =
+  /^(?:로켓 ?(?:프레시|배송|와우)|판매자 ?로켓|(?:샛별|새벽|쓱|매직)배송) /;
 
 /** Matched with spaces: a storage badge before a name. */
 export const STORAGE_BADGE = /^(?:냉장|냉동|상온|실온)(?: |$)/;

@@ -33,6 +33,9 @@ export const VOID_WORDS =
 /** A word in the amount column of a free item or of a name row. */
 export const GIFT_SUFFIX = / [[(]?(?:증정품?|사은품|행사|무료|덤|free)[\])]?$/i;
 
+/** The letters of a row that only describes the item above it. */
+export const DETAIL_LABEL = /^(?:정상가|정가|소비자가|수량|qty)[원개]?$/;
+
 /** Words that may share a row with the numbers of the name above. */
 export const DETAIL_WORDS =
   /[중춤종][량랑]|단가|수량|금액|이력번호|바코드|[과면]세|행사|\d ?(?:kg|g|ml|l|개입?|입|ea)당?/gi;

@@ -53,7 +53,7 @@ export const ROLE_PATTERNS: readonly (readonly [SummaryRole, RegExp])[] = [
     'other',
     /(?:받은|현재|금회|발생)포인트|(?:수량|건수|품목수?|상품수)(?:[합소]계)?$|qty/,
   ],
-  ['subtotal', /할인전|정상(?:금액|가)/],
+  ['subtotal', /할인전|정상(?:금액|가합계)/],
   ['paid', /할인후/],
   [
     'discount',
@@ -102,3 +102,6 @@ export const GENERIC_DISCOUNT = /^할인금?액$/;
 
 export const FEE_LABEL =
   /^(?:총|기본|추가)?(?:배송비|배송료|배달비|배달료|배달팁|배달요금|포장비|(?:delivery|shipping)(?:fee)?)/;
+
+export const CHARGE_LABEL =
+  /^(?:봉투|쇼핑백|공병|용기|컵|보증금)+(?:값|대|액|금액)?$/;

@@ -7,6 +7,7 @@ import {
   INLINE_DECOYS,
   NOTICE,
   OFFER_SUFFIX,
+  OPTION_PREFIX,
   PRICE_LABELS,
   SCREEN_CONTROLS,
   SOLD_OUT,
@@ -45,6 +46,8 @@ export interface OrderLine {
   prices: number[];
   quantity: number | null;
   cancellation: Cancellation | null;
+  /** True when the price may be part of a name or of an option row. */
+  mayBeName: boolean;
 }
 
 /** A price that is not closed by a bracket, which marks an option row's price. */
@@ -55,16 +58,21 @@ const QUANTITY_AFTER_PRICE =
 const QUANTITY_BEFORE_PRICE =
   /(?:수량 ?:? ?(\d{1,3}) ?개?|(?:^| )[x×] ?(\d{1,2})개?|(?:^|[ /|·])(\d{1,3}) ?개|(?:^|- ?)(\d{1,2}) ?\+)[ /|·]*$/i;
 const QUANTITY_LINE =
-  /^(?:(?:주문 ?)?수량 ?:? ?(\d{1,3}) ?개?|[x×] ?(\d{1,2})|(\d{1,3}) ?개|- ?(\d{1,2}) ?\+)$/i;
+  /^(?:(?:주문 ?)?(?:수량|qty) ?:? ?(\d{1,3}) ?개?|[x×] ?(\d{1,2})|(\d{1,3}) ?개|- ?(\d{1,2}) ?\+)$/i;
 
 function getCapturedNumber(match: RegExpExecArray | null): number | null {
   const digits = match?.slice(1).find(group => group !== undefined);
   return digits === undefined ? null : Number(digits.replace(/\D/g, ''));
 }
 
-function splitPrices(
-  text: string,
-): Pick<OrderLine, 'text' | 'prices' | 'quantity'> & { suffix: string } {
+interface PriceParts extends Pick<OrderLine, 'text' | 'prices' | 'quantity'> {
+  /** The text before the first price. */
+  prefix: string;
+  /** The text after the first price, without other prices. */
+  suffix: string;
+}
+
+function splitPrices(text: string): PriceParts {
   const prices: number[] = [];
   let prefix = text;
   let suffixIndex = text.length;
@@ -91,19 +99,21 @@ function splitPrices(
       .trim(),
     prices,
     quantity: quantity || null,
+    prefix,
     suffix,
   };
 }
 
 function classifyText(
   fullText: string,
-  { text, prices, suffix }: ReturnType<typeof splitPrices>,
+  { text, prices, quantity, prefix, suffix }: PriceParts,
 ): OrderLineType {
   const letters = extractLetters(text);
   const hasPrice = prices.length > 0;
   if (
     FEE_LABEL.test(letters) ||
-    classifyLabel(text) !== 'unknown' ||
+    (letters !== '' &&
+      classifyLabel(quantity === null ? prefix : text) !== 'unknown') ||
     (hasPrice && /(?:^| )-\d[\d,.]* ?원?$/.test(fullText))
   ) {
     return 'labelled';
@@ -144,8 +154,15 @@ export function classifyOrderLine(line: Line): OrderLine {
     .replace(INLINE_DECOYS, '')
     .trim();
   const parts = splitPrices(fullText);
-  const { text, prices, quantity } = parts;
-  const isButton = prices.length === 0 && line.text.endsWith('담기');
+  const isButton = parts.prices.length === 0 && line.text.endsWith('담기');
   const type = isButton ? 'control' : classifyText(fullText, parts);
-  return { line, type, text, prices, quantity, cancellation };
+  const { text, prices, quantity, suffix } = parts;
+  const mayBeName =
+    type === 'price' &&
+    quantity === null &&
+    (extractLetters(suffix).length > 1 ||
+      (text !== '-' && OPTION_PREFIX.test(text))) &&
+    !SCREEN_CONTROLS.test(removeSpaces(suffix));
+
+  return { line, type, text, prices, quantity, cancellation, mayBeName };
 }

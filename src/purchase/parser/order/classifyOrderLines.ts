@@ -59,6 +59,9 @@ export function classifyOrderLines(lines: readonly Line[]): OrderLine[] {
       if (isLabelledPrice(allLines, index)) {
         return { ...line, type: 'price', text: '' };
       }
+      if (line.mayBeName && isBarePrice(allLines[index + 1])) {
+        return { ...line, type: 'text', text: line.line.text, prices: [] };
+      }
       if (line.type !== 'notice') {
         return line;
       }

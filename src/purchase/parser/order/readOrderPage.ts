@@ -15,7 +15,7 @@ import { selectItemName } from './selectItemName';
 /** Whether an app prints the price of one unit or of the whole line. */
 export type PriceBasis = 'unit' | 'line' | 'unknown';
 
-/** `2개 (1,980원)` at the end of an option row. */
+/** `2개 (2,400원)` at the end of an option row. */
 const OPTION_PRICE = /(?:(\d)개)?\((\d{1,3}(?:,\d{3})?)원\)$/;
 
 /** A thumbnail's pack count or a countdown. */

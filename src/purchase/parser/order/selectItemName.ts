@@ -1,4 +1,8 @@
-import { OPTION_PREFIX, STORAGE_BADGE } from '../keywords/orderKeywords';
+import {
+  DELIVERY_BADGE,
+  OPTION_PREFIX,
+  STORAGE_BADGE,
+} from '../keywords/orderKeywords';
 import { extractAlphanumerics, extractLetters } from '../text/compareText';
 import { trimName } from '../text/trimName';
 
@@ -65,7 +69,10 @@ export function selectItemName(blockTexts: readonly string[]): string {
   ) {
     startIndex--;
   }
-  const name = nameLines.slice(startIndex).join(' ');
+  const name = nameLines
+    .slice(startIndex)
+    .join(' ')
+    .replace(DELIVERY_BADGE, '');
   // The image starts inside the option row, which repeats the name.
   const isOptionRemnant =
     OPTION_ENDING.test(name) && !OPTION_PREFIX.test(texts[0]);

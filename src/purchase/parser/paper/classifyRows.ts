@@ -2,6 +2,7 @@ import type { Line, SummaryRole } from '../entries';
 import {
   ADDRESS,
   COLUMN_TITLES,
+  DETAIL_LABEL,
   DETAIL_WORDS,
   METADATA,
 } from '../keywords/receiptKeywords';
@@ -36,7 +37,10 @@ export function containsName(text: string): boolean {
   const remainder = text
     .replace(/[A-Za-z]{0,3}\d{6,}/g, '')
     .replace(DETAIL_WORDS, '');
-  return /[가-힣\u4e00-\u9fff]|[a-z][a-z&'.-]*[a-z]/i.test(remainder);
+  return (
+    /[가-힣\u4e00-\u9fff]|[a-z][a-z&'.-]*[a-z]/i.test(remainder) ||
+    /^[A-Z]$/.test(text)
+  );
 }
 
 export function hasConfirmedProduct({ columns }: UnclassifiedRow): boolean {
@@ -91,6 +95,12 @@ function classifyRow(row: UnclassifiedRow): PaperRow {
   }
   if (isColumnHeader(line.text)) {
     return createRow('columnHeader');
+  }
+  if (
+    DETAIL_LABEL.test(extractLetters(line.text)) &&
+    (columns?.columnCount ?? 1) === 1
+  ) {
+    return createRow('code');
   }
   const role = classifyLabel(readSummaryRow(line)?.name || line.text);
   if (role !== 'unknown') {
@@ -157,7 +167,17 @@ function classifyPage(lines: readonly Line[]): PaperRow[] {
     rows.push(classifyRow(row));
     index += rowCount;
   }
-  return rows;
+  // A name can contain a word of the header, as in `교환용 필터`.
+  return rows.map((row, index) => {
+    const next = rows[index + 1];
+    const isName =
+      row.type === 'metadata' &&
+      rows[index - 1]?.type !== 'text' &&
+      next?.type === 'priced' &&
+      !containsName(next.line.text) &&
+      !/\d[-.:/]\d\d|http/.test(row.line.text);
+    return isName ? { ...row, type: 'text' } : row;
+  });
 }
 
 /** Classifies every page's rows. All pages share one table layout. */

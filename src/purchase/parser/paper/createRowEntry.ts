@@ -39,17 +39,18 @@ function addSingleNumberReadings(
     amountToken.format === 'plain' &&
     (hasGroupedAmounts || isTable) &&
     (amount % 10 !== 0 || amount >= 100_000);
-  const result = isUnusualFormat
-    ? addAlternative({ ...entry, kind: 'noise' }, 'misread', { kind: 'item' })
-    : entry;
-  if (!isTable) {
-    return result;
+  if (isUnusualFormat && (isTable || amount < 1000)) {
+    return addAlternative({ ...entry, kind: 'noise' }, 'misread', {
+      kind: 'item',
+    });
   }
-  return addAlternative(
-    addAlternative(result, 'strayRow', { kind: 'noise' }),
-    'misread',
-    { kind: 'discount' },
-  );
+  const removableEntry = addAlternative(entry, 'strayRow', { kind: 'noise' });
+  if (isUnusualFormat) {
+    return { ...removableEntry, confidence: 'doubtful' };
+  }
+  return isTable
+    ? addAlternative(removableEntry, 'misread', { kind: 'discount' })
+    : entry;
 }
 
 /** Decides whether a priced row is an item, a discount or a void. */

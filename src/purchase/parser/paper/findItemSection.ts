@@ -4,6 +4,7 @@ import {
   PAYMENT_DISCOUNT,
   RECEIPT_DISCOUNT,
 } from '../keywords/summaryKeywords';
+import { sumBy } from '../numbers';
 import { normalizeLabel } from '../readSummaryRow';
 import { hasConfirmedProduct, type PaperRow } from './classifyRows';
 
@@ -46,6 +47,17 @@ function isTotalsRow(row: PaperRow): boolean {
     // A lone tax mark is not a row of the totals block.
     (row.role !== 'taxBase' || row.line.text.length > 4)
   );
+}
+
+/** False for a department's subtotal, which more items follow. */
+function startsTotals(rows: readonly PaperRow[], index: number): boolean {
+  const row = rows[index];
+  const next = rows
+    .slice(index + 1, index + 3)
+    .find(({ type }) => type !== 'text');
+  const precedesItem =
+    next?.type === 'priced' && next.columns?.columnCount !== 1;
+  return isTotalsRow(row) && !(precedesItem && /소 ?계/.test(row.line.text));
 }
 
 /** Returns the first and last row that certainly belong to the item table. */
@@ -94,11 +106,20 @@ function createSummaryDiscountTest(
       row.role === 'discount' &&
       GENERIC_DISCOUNT.test(normalizeLabel(row.line.text)),
   );
-  return ({ line }) => {
+  const itemDiscountSum = sumBy(
+    itemRows.filter(isDiscountRow),
+    row => row.columns?.amount ?? 0,
+  );
+  return ({ line, columns }) => {
     const label = normalizeLabel(line.text);
     if (GENERIC_DISCOUNT.test(label)) {
       const hasLegendMark = line.text.startsWith('(');
-      return !isGenericLabelPerItem && (totalsRows.length > 0 || hasLegendMark);
+      return (
+        !isGenericLabelPerItem &&
+        (totalsRows.length > 0 ||
+          hasLegendMark ||
+          columns?.amount === itemDiscountSum)
+      );
     }
     return (
       RECEIPT_DISCOUNT.test(label) ||
@@ -114,7 +135,7 @@ export function findItemSection(rows: readonly PaperRow[]): ItemSection {
   const [firstAnchorIndex, lastAnchorIndex] = findAnchorIndexes(rows);
   const startIndex = findStartIndex(rows, firstAnchorIndex);
   let totalsIndex = lastAnchorIndex;
-  while (totalsIndex < rows.length && !isTotalsRow(rows[totalsIndex])) {
+  while (totalsIndex < rows.length && !startsTotals(rows, totalsIndex)) {
     totalsIndex++;
   }
   let discountIndex = totalsIndex;

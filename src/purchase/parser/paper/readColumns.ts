@@ -24,8 +24,9 @@ function readTrailingTokens(text: string): NumberToken[] {
     const maxLength = isColumn ? MAX_STRAY_LENGTH : 0;
     return (
       gap.length > 1 &&
-      extractAlphanumerics(gap.replace(/ (?:[원lIiTx]|won)(?= |$)/g, ''))
-        .length > maxLength
+      extractAlphanumerics(
+        gap.replace(/ (?:[원lIiTx]|won|[과면]세|행사)(?= |$)/g, ''),
+      ).length > maxLength
     );
   });
   return endIndex === -1 ? tokens : tokens.slice(0, endIndex);
