@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   gridTarget: { flexGrow: 1, minWidth: '17.5%' },
-  gridPill: { paddingHorizontal: 2 },
+  gridPill: { minWidth: 46, paddingHorizontal: 2 },
   muted: {
     borderColor: colors.neutralTint,
     backgroundColor: colors.neutralTint,

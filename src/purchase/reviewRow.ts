@@ -31,6 +31,8 @@ export interface ReviewRow extends ReviewFields {
   key: string;
   /** Null for a row that the user added. */
   parsedRow: ParsedRow | null;
+  /** Stored because the footer reads it for every row on each keystroke. */
+  hasRiceName: boolean;
   /** What the user changed; it is applied again when another image is added. */
   edits: Partial<ReviewFields>;
 }
@@ -39,6 +41,7 @@ export function createManualRow(key: string, name: string = ''): ReviewRow {
   return {
     key,
     parsedRow: null,
+    hasRiceName: isRiceName(name),
     edits: {},
     name,
     amountText: '',
@@ -53,7 +56,8 @@ export function createManualRow(key: string, name: string = ''): ReviewRow {
 export function createScannedRow(parsedRow: ParsedRow): ReviewRow {
   const { key, kind, name, amount, discount } = parsedRow;
   return {
-    ...createManualRow(key, shortenName(name)),
+    ...createManualRow(key, name),
+    name: shortenName(name),
     parsedRow,
     amountText: formatAmountText(amount),
     discountText: discount > 0 ? formatAmountText(discount) : null,
@@ -66,7 +70,9 @@ export function applyRowEdits(
   row: ReviewRow,
   edits: Partial<ReviewFields>,
 ): ReviewRow {
-  return { ...row, ...edits, edits: { ...row.edits, ...edits } };
+  const hasRiceName =
+    edits.name === undefined ? row.hasRiceName : isRiceName(edits.name);
+  return { ...row, ...edits, hasRiceName, edits: { ...row.edits, ...edits } };
 }
 
 export function isBlankRow(row: ReviewRow): boolean {
@@ -104,12 +110,12 @@ export function getRiceState(
   row: ReviewRow,
   riceBowlsPerKg: number,
 ): RiceState | null {
+  if (!row.isFood || !(row.isRice ?? row.hasRiceName)) {
+    return null;
+  }
   // Shortening may have cut the weight from `row.name`.
   const printedName = row.parsedRow?.name ?? row.name;
   const name = row.edits.name ?? printedName;
-  if (!row.isFood || !(row.isRice ?? isRiceName(name))) {
-    return null;
-  }
   const estimates = [name, printedName].map(candidate =>
     estimateBowlCount(candidate, row.parsedRow?.quantity ?? 1, riceBowlsPerKg),
   );
@@ -120,6 +126,14 @@ export function getRiceState(
     isFallback: row.bowlText === null && estimate.isFallback,
     suggestedBowlCount: estimate.suggestedBowlCount,
   };
+}
+
+/** Returns true when the row would be saved with a doubtful amount or a guessed bowl count. */
+export function isFlaggedRow(row: ReviewRow, riceBowlsPerKg: number): boolean {
+  return (
+    isUncertainRow(row) ||
+    (row.isIncluded && getRiceState(row, riceBowlsPerKg)?.isFallback === true)
+  );
 }
 
 export type RowErrors = Record<

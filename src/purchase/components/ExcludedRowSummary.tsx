@@ -12,14 +12,12 @@ export function ExcludedRowSummary({ row }: { row: ReviewRow }): ReactElement {
   const { t } = useTranslation();
   const kind = row.parsedRow?.kind ?? 'food';
   const reason = kind === 'food' || kind === 'nonFood' ? 'unticked' : kind;
+  const isSelfExplanatory = reason === 'summary' || reason === 'discount';
   const sign = kind === 'discount' ? '−' : '';
   return (
     <View accessible style={[layout.fill, layout.splitRow, styles.summary]}>
       <AppText variant="small" color="textSecondary">
-        {joinCaption(
-          row.name,
-          reason !== 'summary' && t(`exclusions.${reason}`),
-        )}
+        {joinCaption(row.name, !isSelfExplanatory && t(`exclusions.${reason}`))}
       </AppText>
       <AppText variant="smallStrong" color="textSecondary">
         {sign + formatWon(t, getNetAmount(row))}

@@ -2,12 +2,12 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '../../components/ActionFooter';
 import { Notice } from '../../components/Notice';
-import { formatWon, joinCaption } from '../../formatting';
+import { formatWon } from '../../formatting';
 import {
   calculateDraftTotal,
   calculateTotalDifference,
 } from '../purchaseDraft';
-import { isSavedRow, isUncertainRow } from '../reviewRow';
+import { isSavedRow } from '../reviewRow';
 import type { PurchaseForm } from '../usePurchaseForm';
 
 function TotalCheck({
@@ -52,11 +52,9 @@ export function ReviewFooter({
   const { t } = useTranslation();
   const { draft } = form;
   const total = calculateDraftTotal(draft);
-  const uncertainCount = draft.rows.filter(isUncertainRow).length;
-  const label = joinCaption(
-    t('units.items', { count: draft.rows.filter(isSavedRow).length }),
-    uncertainCount > 0 && t('purchase.uncertainCount', { uncertainCount }),
-  );
+  const label = t('units.items', {
+    count: draft.rows.filter(isSavedRow).length,
+  });
   return (
     <ActionFooter
       total={{ label, amount: total }}

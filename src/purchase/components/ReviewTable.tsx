@@ -1,10 +1,4 @@
-import {
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FlatList,
@@ -18,6 +12,7 @@ import { FieldHint } from '../../components/FieldText';
 import { layout } from '../../components/layout';
 import { useSettings } from '../../context/SettingsContext';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
+import type { ListScroll } from '../../hooks/useListScroll';
 import { useToday } from '../../hooks/useToday';
 import { getDraftDate, getDraftStore } from '../purchaseDraft';
 import { isInvalidRow, type ReviewRow } from '../reviewRow';
@@ -28,28 +23,29 @@ import { SOURCE_ICONS, type EntrySource } from './SourceChooser';
 
 interface Props {
   form: PurchaseForm;
+  listScroll: ListScroll<ReviewRow>;
   onSelectSource(source: EntrySource): void;
 }
 
 const IMAGE_SOURCES = ['camera', 'library'] as const;
-const SCROLL_RETRY_DELAY_MS = 100;
 
-export function ReviewTable({ form, onSelectSource }: Props): ReactElement {
+export function ReviewTable({
+  form,
+  listScroll,
+  onSelectSource,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { riceBowlsPerKg } = useSettings();
   const today = useToday();
   const { draft, activeKey, submitCount, actions } = form;
-  const list = useRef<FlatList<ReviewRow>>(null);
+  const { listProps, scrollToIndex } = listScroll;
   const [nameInputs] = useState(() => new Map<string, TextInput | null>());
 
-  const scrollToInvalidRow = useLatestCallback(() => {
-    const index = draft.rows.findIndex(row =>
-      isInvalidRow(row, riceBowlsPerKg),
-    );
-    if (index >= 0) {
-      list.current?.scrollToIndex({ index, animated: false });
-    }
-  });
+  const scrollToInvalidRow = useLatestCallback(() =>
+    scrollToIndex(
+      draft.rows.findIndex(row => isInvalidRow(row, riceBowlsPerKg)),
+    ),
+  );
 
   useEffect(() => {
     if (submitCount > 0) {
@@ -79,7 +75,7 @@ export function ReviewTable({ form, onSelectSource }: Props): ReactElement {
 
   return (
     <FlatList
-      ref={list}
+      {...listProps}
       data={draft.rows}
       renderItem={renderRow}
       ListHeaderComponent={
@@ -108,14 +104,6 @@ export function ReviewTable({ form, onSelectSource }: Props): ReactElement {
           />
         </View>
       }
-      onScrollToIndexFailed={({ index, averageItemLength }) => {
-        // The row is not measured yet; scrolling towards it renders more rows.
-        list.current?.scrollToOffset({
-          offset: index * averageItemLength,
-          animated: false,
-        });
-        setTimeout(scrollToInvalidRow, SCROLL_RETRY_DELAY_MS);
-      }}
       initialNumToRender={6}
       windowSize={5}
       updateCellsBatchingPeriod={0}

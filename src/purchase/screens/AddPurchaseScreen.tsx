@@ -7,6 +7,7 @@ import { useDatabase } from '../../context/DatabaseContext';
 import { useSettings } from '../../context/SettingsContext';
 import { formatDate, formatWon } from '../../formatting';
 import { useClosingWrite } from '../../hooks/useClosingWrite';
+import { useListScroll } from '../../hooks/useListScroll';
 import { useToday } from '../../hooks/useToday';
 import { MAX_IMAGE_COUNT } from '../../limits';
 import {
@@ -19,13 +20,14 @@ import {
 import type { ReadRequest } from '../../services/receiptService';
 import type { RootScreenProps } from '../../types/routes';
 import { CameraCapture } from '../components/CameraCapture';
+import { FlaggedRowsNotice } from '../components/FlaggedRowsNotice';
 import { ImportNotice } from '../components/ImportNotice';
 import { ReadingProgress } from '../components/ReadingProgress';
 import { ReviewFooter } from '../components/ReviewFooter';
 import { ReviewTable } from '../components/ReviewTable';
 import { SourceChooser, type EntrySource } from '../components/SourceChooser';
 import { toPurchasePayload, type PurchaseDraft } from '../purchaseDraft';
-import { isBlankRow } from '../reviewRow';
+import { isBlankRow, type ReviewRow } from '../reviewRow';
 import { usePurchaseForm } from '../usePurchaseForm';
 import { useReceiptImport, type ImportProblem } from '../useReceiptImport';
 
@@ -44,6 +46,7 @@ export function AddPurchaseScreen({
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const form = usePurchaseForm(route.params?.nameForMeal, handleSubmit);
   const { draft } = form;
+  const listScroll = useListScroll<ReviewRow>();
   const { writeAndClose, errorMessage } = useClosingWrite({
     hasChanges: Boolean(draft.store) || !draft.rows.every(isBlankRow),
     onBack: isCameraOpen || progress ? handleCancel : undefined,
@@ -152,9 +155,17 @@ export function AddPurchaseScreen({
     }
     return (
       <>
-        <ReviewTable form={form} onSelectSource={handleSource} />
+        <ReviewTable
+          form={form}
+          listScroll={listScroll}
+          onSelectSource={handleSource}
+        />
         <ReviewFooter form={form} errorMessage={errorMessage}>
           {notice}
+          <FlaggedRowsNotice
+            rows={draft.rows}
+            onShowRow={listScroll.scrollToIndex}
+          />
         </ReviewFooter>
       </>
     );

@@ -98,8 +98,10 @@ export class AppDriver {
 
   async typeItems(items) {
     const { purchase, rice } = this.strings;
-    for (const [index, { name, amount = '', bowlCount }] of items.entries()) {
-      const row = this.getElement('review-row').nth(index);
+    const row = this.getElement('review-row').filter({
+      has: this.page.locator(':focus'),
+    });
+    for (const { name, amount = '', bowlCount } of items) {
       await expect(this.getField(purchase.itemName, row)).toBeFocused();
       await this.page.keyboard.insertText(name);
       if (bowlCount) {
