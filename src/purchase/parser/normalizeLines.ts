@@ -5,18 +5,19 @@ const MAX_LINE_LENGTH = 200;
 
 type Replacement = readonly [RegExp, string];
 
-/** Applied before NFKC, which would turn these into letters. */
+/** Applied before NFKC, which would turn some of these symbols into letters. */
 const SYMBOL_REPLACEMENTS: readonly Replacement[] = [
   [/[ㆍ∙‧・‥]/g, '·'],
   [/[‐-―−ㅡ]|[△▲](?=\d)/g, '-'],
   [/^ㄴ /g, '└ '],
   [/[\u200b-\u200f\u2060\u00ad]|[ⓐ-ⓩ]/g, ''],
-  [/[ㄱ-ㅣ、。]/g, ' '],
+  // Stray jamo and control characters.
+  [/[ㄱ-ㅣ、。]|[^ -~\u00a0-\uffff]/g, ' '],
 ];
 
 const NUMBER_REPLACEMENTS: readonly Replacement[] = [
   // Leader dots and rules.
-  [/[-=_.]{4,}/g, ' '],
+  [/[-=_.]{4,}|_{2,}/g, ' '],
   // A misread `원`.
   [/(\d{3})[와-왼운-윈권](?=\)?$| )/g, '$1원'],
   // `12, 300` and `12 ,300`.

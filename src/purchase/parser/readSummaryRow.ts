@@ -4,7 +4,7 @@ import {
   PAYMENT_DEDUCTION,
   ROLE_PATTERNS,
   SUMMARY_PHRASES,
-  SUMMARY_WORDS,
+  SUMMARY_WORD,
 } from './keywords/summaryKeywords';
 import { countJamoDifferences, extractLetters } from './text/compareText';
 import {
@@ -30,7 +30,11 @@ function isMisreadLabel(letters: string, label: string): boolean {
 }
 
 function hasOnlySummaryWords(letters: string): boolean {
-  return letters.replace(SUMMARY_WORDS, '') === '';
+  let remainder = letters;
+  while (SUMMARY_WORD.test(remainder)) {
+    remainder = remainder.replace(SUMMARY_WORD, '');
+  }
+  return remainder === '';
 }
 
 /** Returns the letters of `text`, with a misread common label corrected. */
@@ -43,7 +47,10 @@ export function normalizeLabel(text: string): string {
 /** Returns `unknown` for text that could be a product name. */
 export function classifyLabel(text: string): SummaryRole {
   const label = normalizeLabel(text);
-  if (!SUMMARY_PHRASES.test(label) && !hasOnlySummaryWords(label)) {
+  if (
+    label === '' ||
+    (!SUMMARY_PHRASES.test(label) && !hasOnlySummaryWords(label))
+  ) {
     return 'unknown';
   }
   return ROLE_PATTERNS.find(rule => rule[1].test(label))?.[0] ?? 'unknown';
@@ -73,15 +80,22 @@ function findAmountRun(text: string): NumberToken[] {
   return run;
 }
 
+function findAmountToken(text: string): NumberToken | undefined {
+  const run = findAmountRun(text);
+  return run.filter(({ format }) => format === 'grouped').pop() ?? run.pop();
+}
+
+/** Returns the letters before the first amount that follows a label. */
+export function findLabel(text: string): string {
+  return extractLetters(text.slice(0, findAmountToken(text)?.startIndex));
+}
+
 /** Reads `label amount`. Returns null when the line has no amount. */
 export function readSummaryRow(line: Line): SummaryRow | null {
-  const run = findAmountRun(line.text);
-  if (run.length === 0) {
+  const token = findAmountToken(line.text);
+  if (!token) {
     return null;
   }
-  const token =
-    run.filter(({ format }) => format === 'grouped').pop() ??
-    run[run.length - 1];
   const label = line.text.slice(0, token.startIndex);
   const role = classifyLabel(label);
   const name = trimName(label.replace(/(?: [-\d,.]+원?)* $/, ''));

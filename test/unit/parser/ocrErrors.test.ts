@@ -226,5 +226,29 @@ describe('OCR errors', () => {
         생크림 = 5200`,
       paidTotal: 21180,
     },
+    {
+      title: 'a last digit that only rounding explains as uncertain',
+      text: `
+        버터 1 6,986
+        치즈 2 9,000
+        합계 15,980`,
+      items: `
+        버터 = 6986 ?
+        치즈 = 9000 x2`,
+      paidTotal: 15980,
+    },
+    {
+      title: 'a misread that equals the card discount',
+      text: `
+        버터 6,980 1 1,980
+        치즈 3,020 1 3,020
+        합계 10,000
+        카드할인 -5,000
+        결제금액 5,000`,
+      items: `
+        버터 = 6980 -3490 ?
+        치즈 = 3020 -1510`,
+      paidTotal: 5000,
+    },
   ]);
 });

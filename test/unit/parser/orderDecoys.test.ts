@@ -127,5 +127,20 @@ describe('order screen decoys and variants', () => {
       source: 'screenshot',
       paidTotal: 11400,
     },
+    {
+      title: 'words and numbers from product packaging',
+      text: `
+        주문 상품
+        고소한 검은콩 두유 1L
+        국산콩
+        1,000 ml 2,980원 1개
+        초코 시리얼 600g
+        500원 6,900원 1개
+        결제금액 9,880원`,
+      items: `
+        고소한 검은콩 두유 1L 국산콩 = 2980
+        초코 시리얼 600g = 6900 ?`,
+      paidTotal: 9880,
+    },
   ]);
 });

@@ -6,8 +6,9 @@ import { createPattern, joinKeywords } from './createPattern';
  * A label that consists only of these words is not a product name.
  * A word precedes its own prefixes.
  */
-export const SUMMARY_WORDS = new RegExp(
-  joinKeywords(`
+export const SUMMARY_WORD = new RegExp(
+  '^' +
+    joinKeywords(`
     합계 소계 총계 총액 금액 가액 가격 결제 결재 대상 예정 최종 판매 구매 구입 매출
     주문 거래 청구 승인 영수 정상 상품권 상품 물품 품목 수량 건수 과세 면세 비과세
     부가가치세 부가세 세액 공급 포함 받을 받은 받으실 내실 내신 하실 거스름 잔돈 잔액
@@ -19,7 +20,6 @@ export const SUMMARY_WORDS = new RegExp(
     change discounts discount coupon savings points point voucher gift qty ic
     krw won w
   `),
-  'g',
 );
 
 /** A label that contains one of these is not a product name. */
@@ -91,6 +91,9 @@ export const RECEIPT_DISCOUNT = createPattern(`
 export const PAYMENT_DISCOUNT = createPattern(`
   카드 회원 멤버[십쉽] 통신사 제휴 임직원 card member
 `);
+
+/** A discount that is never inside the printed prices. */
+export const CHECKOUT_DISCOUNT = createPattern('카드 통신사 card');
 
 /** A negative row that is a means of payment, even directly below an item. */
 export const PAYMENT_DEDUCTION = createPattern(`

@@ -52,7 +52,7 @@ export interface OrderLine {
 
 /** A price that is not closed by a bracket, which marks an option row's price. */
 const PRICE =
-  /(?:^|[^\d,.(])(?:(\d{1,3}(?:[,.]\d{3})+|\d+) ?원(?![가-힣)])|₩ ?(\d[\d,]*)|(\d{1,3}(?:,\d{3})+)1?(?=$| [^원]))/g;
+  /(?:^|[^\d,.(])(?:(\d{1,3}(?:[,.]\d{3})+|\d+) ?원(?![가-힣)])|₩ ?(\d[\d,]*)|(\d{1,3}(?:,\d{3})+)1?(?=$| (?!원|k?g|m[lLg])))/g;
 const QUANTITY_AFTER_PRICE =
   /(?:^|[^\d,.])(\d{1,3}) ?개(?!입)|^[^\d가-힣]*(\d{1,2})(?:$|[ 가-깋])/;
 const QUANTITY_BEFORE_PRICE =

@@ -21,6 +21,8 @@ const OPTION_PRICE = /(?:(\d)개)?\((\d{1,3}(?:,\d{3})?)원\)$/;
 /** A thumbnail's pack count or a countdown. */
 const BADGE_ONLY = /^(?:\d+[가-힣]{1,2}|D-\d+)$/;
 
+const MAX_LIST_PRICE_RATIO = 3;
+
 function getBlockName(block: ItemBlock): string {
   return selectItemName(block.textLines.map(line => line.text));
 }
@@ -53,6 +55,15 @@ function readPrice(block: ItemBlock, priceBasis: PriceBasis): Entry | null {
     amount: price,
     quantity,
   });
+  // A discount this deep is more likely a misread or an unrelated amount.
+  const otherPrice = prices.find(
+    other => other > MAX_LIST_PRICE_RATIO * price * quantity,
+  );
+  if (otherPrice !== undefined) {
+    return addAlternative({ ...entry, confidence: 'doubtful' }, 'misread', {
+      amount: otherPrice,
+    });
+  }
   const product = price * quantity;
   if (quantity === 1 || product > MAX_AMOUNT) {
     return entry;
@@ -149,6 +160,7 @@ export function readOrderPage(
         { kind: 'noise' },
       ),
     );
+    // Without a quantity, the block may be an advert that the total excludes.
     const item =
       block.quantity === null
         ? addAlternative(entry, 'misread', { kind: 'cancelled' })

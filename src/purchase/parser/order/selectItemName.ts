@@ -13,6 +13,7 @@ const MAX_NAME_LINE_COUNT = 3;
 const MIN_WRAPPED_WIDTH = 28;
 const MIN_REPEATED_RATIO = 0.5;
 
+const SIZE = /\d(?:k?g|ml|l|[가-힣])/i;
 const OPTION_ENDING = /(?: ?\d+ ?개)? ?\(?[\d, ]*원 ?\)$/;
 
 function getDisplayWidth(text: string): number {
@@ -36,7 +37,17 @@ function repeatsText(text: string, earlierText: string): boolean {
 }
 
 function containsWord(text: string): boolean {
-  return /[가-힣]{2}|[a-z]{3}|\d(?:k?g|ml|l|[가-힣])/i.test(text);
+  return /[가-힣]{2}|[a-z]{3}/i.test(text) || SIZE.test(text);
+}
+
+/** True when `upper` wraps, or `lower` is only a size or a word on the thumbnail. */
+function continuesName(upper: string, lower: string): boolean {
+  const upperWidth = getDisplayWidth(upper);
+  return (
+    upperWidth >= MIN_WRAPPED_WIDTH ||
+    /^[\d(][^ ]*(?: \d[^ ]*)*$/.test(lower) ||
+    (SIZE.test(upper) && upperWidth >= 2 * getDisplayWidth(lower))
+  );
 }
 
 /**
@@ -64,8 +75,7 @@ export function selectItemName(blockTexts: readonly string[]): string {
   while (
     startIndex > 0 &&
     nameLines.length - startIndex < MAX_NAME_LINE_COUNT &&
-    (getDisplayWidth(nameLines[startIndex - 1]) >= MIN_WRAPPED_WIDTH ||
-      /^[\d(][^ ]*(?: \d[^ ]*)*$/.test(nameLines[startIndex]))
+    continuesName(nameLines[startIndex - 1], nameLines[startIndex])
   ) {
     startIndex--;
   }

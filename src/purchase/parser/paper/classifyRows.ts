@@ -6,7 +6,7 @@ import {
   DETAIL_WORDS,
   METADATA,
 } from '../keywords/receiptKeywords';
-import { classifyLabel, readSummaryRow } from '../readSummaryRow';
+import { classifyLabel, findLabel } from '../readSummaryRow';
 import { extractLetters, removeSpaces } from '../text/compareText';
 import { readColumns, type Columns } from './readColumns';
 
@@ -102,7 +102,7 @@ function classifyRow(row: UnclassifiedRow): PaperRow {
   ) {
     return createRow('code');
   }
-  const role = classifyLabel(readSummaryRow(line)?.name || line.text);
+  const role = classifyLabel(findLabel(line.text) || line.text);
   if (role !== 'unknown') {
     return createRow('labelled', role);
   }

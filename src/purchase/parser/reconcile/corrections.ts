@@ -4,7 +4,7 @@ import {
   type AlternativeCause,
   type Entry,
 } from '../entries';
-import { sumBy } from '../numbers';
+import { ROUNDING_UNIT, sumBy } from '../numbers';
 
 /** Above this count, a pair that fits the total is probably a coincidence. */
 const MAX_PAIRED_CORRECTION_COUNT = 24;
@@ -86,6 +86,18 @@ function overridesText({ entry, alternative: { cause } }: Change): boolean {
   );
 }
 
+/** Returns an item whose misread last digit would look like a rounded total. */
+function findSoleUnroundedItem(entries: readonly Entry[]): Entry | undefined {
+  const unroundedEntries = entries.filter(
+    entry => getSignedAmount(entry) % ROUNDING_UNIT !== 0,
+  );
+  return unroundedEntries.length === 1 && entries.length > 1
+    ? unroundedEntries.find(
+        entry => entry.kind === 'item' && entry.confidence === 'unchecked',
+      )
+    : undefined;
+}
+
 /**
  * Returns the entries after a correction that makes them match a total. An exact
  * match confirms the other doubtful entries, except those with an alternative
@@ -110,6 +122,9 @@ export function applyCorrection(
         ),
     ),
   );
+  const suspectEntry = isExactMatch
+    ? undefined
+    : findSoleUnroundedItem(entries);
   return entries.map(entry => {
     const alternative = alternatives.get(entry);
     if (alternative) {
@@ -121,7 +136,7 @@ export function applyCorrection(
         confidence: isRepair ? 'repaired' : 'confirmed',
       };
     }
-    if (competingEntries.has(entry)) {
+    if (competingEntries.has(entry) || entry === suspectEntry) {
       return { ...entry, confidence: 'doubtful' };
     }
     return entry.confidence === 'doubtful' && isExactMatch

@@ -7,6 +7,7 @@ import {
 } from '../entries';
 import { matchesTotal, ROUNDING_UNIT, sumBy } from '../numbers';
 import {
+  findCheckoutDiscount,
   isTendered,
   listPaidRows,
   selectRows,
@@ -104,7 +105,10 @@ export function listPaidSettlements(bill: Bill): Settlement[] {
         )
     );
   };
-  const subsets = listSubsets(deductions);
+  const checkoutDiscount = findCheckoutDiscount(bill);
+  const subsets = listSubsets(deductions).filter(
+    subset => !checkoutDiscount || subset.includes(checkoutDiscount),
+  );
   return listPaidRows(bill)
     .flatMap(paidRow =>
       subsets.map(subset => {

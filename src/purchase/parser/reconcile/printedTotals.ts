@@ -4,6 +4,7 @@ import {
   type SummaryRole,
   type SummaryRow,
 } from '../entries';
+import { CHECKOUT_DISCOUNT } from '../keywords/summaryKeywords';
 import { isValidAmount, sumBy } from '../numbers';
 
 const MAX_ROWS_PER_ROLE = 4;
@@ -75,4 +76,18 @@ export function listPaidRows(bill: Bill): SummaryRow[] {
   }
   // Cash above the total includes change, so it does not state the price.
   return tenders.filter(tender => tender.amount <= total.amount);
+}
+
+/** Returns the card discount that leads from a subtotal to the amount paid. */
+export function findCheckoutDiscount(bill: Bill): SummaryRow | undefined {
+  const [paidRow] = selectRows(bill, 'paid');
+  const itemDiscount = sumItemDiscounts(bill);
+  return selectRows(bill, 'discount').find(
+    row =>
+      CHECKOUT_DISCOUNT.test(row.name) &&
+      row.amount !== itemDiscount &&
+      selectRows(bill, 'subtotal').some(
+        subtotal => subtotal.amount - row.amount === paidRow?.amount,
+      ),
+  );
 }
