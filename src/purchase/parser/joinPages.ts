@@ -8,6 +8,7 @@ import {
   type SummaryRow,
 } from './entries';
 import { CHARGE_LABEL, FEE_LABEL } from './keywords/summaryKeywords';
+import { normalizeLabel } from './readSummaryRow';
 import { calculateSimilarity, extractLetters } from './text/compareText';
 
 const MIN_NAME_SIMILARITY = 0.75;
@@ -58,7 +59,7 @@ function removeRepeatedRows(rows: readonly SummaryRow[]): SummaryRow[] {
 }
 
 function isFeeRow({ name }: SummaryRow): boolean {
-  return FEE_LABEL.test(extractLetters(name));
+  return FEE_LABEL.test(normalizeLabel(name));
 }
 
 function createFeeEntry({ line, name, amount, role }: SummaryRow): Entry {
@@ -91,15 +92,16 @@ export function joinPages(pages: readonly Page[]): Bill {
   const rows = removeRepeatedRows(
     pages.flatMap(page => page.summaryRows).filter(row => row.amount > 0),
   );
+  const summaryRows = rows.filter(row => !isFeeRow(row));
   return {
     entries: pages
       .flatMap((page, index) => completeSplitItem(page, pages[index - 1]))
       .concat(
         rows.filter(isFeeRow).map(createFeeEntry),
-        rows.flatMap(createOptionalCharge),
+        summaryRows.flatMap(createOptionalCharge),
       )
       .sort((first, second) => compareLines(first.line, second.line)),
-    summaryRows: rows.filter(row => !isFeeRow(row)),
+    summaryRows,
   };
 }
 

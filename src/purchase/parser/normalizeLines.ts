@@ -9,7 +9,7 @@ type Replacement = readonly [RegExp, string];
 const SYMBOL_REPLACEMENTS: readonly Replacement[] = [
   [/[ㆍ∙‧・‥]/g, '·'],
   [/[‐-―−ㅡ]|[△▲](?=\d)/g, '-'],
-  [/^ㄴ /g, '└ '],
+  [/^ㄴ ?/g, '└ '],
   [/[\u200b-\u200f\u2060\u00ad]|[ⓐ-ⓩ]/g, ''],
   // Stray jamo and control characters.
   [/[ㄱ-ㅣ、。]|[^ -~\u00a0-\uffff]/g, ' '],
@@ -33,7 +33,7 @@ const NUMBER_REPLACEMENTS: readonly Replacement[] = [
   [/ [x×] (?=\d{1,2}개? \d)/gi, ' x'],
   // A label or a name that is joined to an amount.
   [
-    /([가-힣)\]:/%]|[a-z]{2}|\dg)(-?[₩\\]?[1-9]\d{0,2}(?:[,.]\d{3})+|-\d{2,}0$)(?=$|[ 원*#])/gi,
+    /([가-힣)\]:/%_=]|[a-z]{2}|\dg)(-?[₩\\]?[1-9]\d{0,2}(?:[,.]\d{3})+|-\d{2,}0$)(?=$|[ 원*#_]|\.\.)/gi,
     '$1 $2',
   ],
   [/([가-힣]:)(?=-?\d+원?$)/g, '$1 '],

@@ -12,6 +12,8 @@ import { trimName } from './text/trimName';
 
 const MAX_HEADER_LINE_COUNT = 12;
 const MAX_STORE_LENGTH = 30;
+/** Punctuation or a short number. `24` and `25` end convenience stores' names. */
+const STRAY_WORD = /^(?!2[45]$)[^가-힣a-z&\u4e00-\u9fff]{0,2}$/i;
 
 /** Removes the company form, and the phone or business number after a name. */
 function cleanStoreName(text: string): string {
@@ -26,6 +28,13 @@ function cleanStoreName(text: string): string {
       CHAIN_NAMES.test(whole.slice(logo.length)) ? '' : logo,
     );
   return trimName(name.replace(/_/g, ' ').trim());
+}
+
+function removeStrayWords(name: string): string {
+  return name
+    .split(' ')
+    .filter(word => !STRAY_WORD.test(word))
+    .join(' ');
 }
 
 function scoreStoreName(name: string, index: number): number {
@@ -75,7 +84,7 @@ export function readLabelledStore(lines: readonly Line[]): string | null {
     const match = STORE_LABEL.exec(text);
     const name = match ? cleanStoreName(match[1]) : '';
     if (extractLetters(name).length >= 2) {
-      return name.slice(0, MAX_STORE_LENGTH);
+      return removeStrayWords(name).slice(0, MAX_STORE_LENGTH);
     }
   }
   return null;
@@ -91,7 +100,9 @@ export function readReceiptStore(
   );
   const scores = names.map(scoreStoreName);
   const bestScore = Math.max(0, ...scores);
-  return bestScore > 0 ? names[scores.indexOf(bestScore)] : null;
+  return bestScore > 0
+    ? removeStrayWords(names[scores.indexOf(bestScore)])
+    : null;
 }
 
 /** `compactText` is the screen's text without spaces. */

@@ -15,14 +15,15 @@ import {
 import { trimName } from './text/trimName';
 
 /** Allows one misread jamo per two syllables. */
-function isMisreadLabel(letters: string, label: string): boolean {
-  if (letters.length !== label.length) {
+function endsWithLabel(letters: string, label: string): boolean {
+  const offset = letters.length - label.length;
+  if (offset < 0) {
     return false;
   }
   let remainingCount = Math.floor(label.length / 2);
   for (let index = 0; index < label.length && remainingCount >= 0; index++) {
     remainingCount -= countJamoDifferences(
-      letters.charCodeAt(index),
+      letters.charCodeAt(offset + index),
       label.charCodeAt(index),
     );
   }
@@ -37,11 +38,13 @@ function hasOnlySummaryWords(letters: string): boolean {
   return remainder === '';
 }
 
-/** Returns the letters of `text`, with a misread common label corrected. */
+/** Returns the letters of `text`, with a misread label at the end corrected. */
 export function normalizeLabel(text: string): string {
   const letters = extractLetters(text);
-  const label = COMMON_LABELS.find(common => isMisreadLabel(letters, common));
-  return label === undefined || hasOnlySummaryWords(letters) ? letters : label;
+  const label = COMMON_LABELS.find(common => endsWithLabel(letters, common));
+  return label === undefined || hasOnlySummaryWords(letters)
+    ? letters
+    : letters.slice(0, -label.length) + label;
 }
 
 /** Returns `unknown` for text that could be a product name. */

@@ -43,7 +43,7 @@ export const CANCELLED_STATUS =
 
 /** Matched with spaces and removed: overlays, buttons and notes beside an item. */
 export const INLINE_DECOYS =
-  /판매가(?= |$):?|끝났어요|장바구니 ?담기$|\(?\d+ ?(?:k?g|ml|l|개|구|매|입) ?당 ?[\d,]+ ?원\)?|\(?개당 ?[\d,]+ ?원\)?|(?:최대 ?)?[\d,]+ ?원 ?적립|\(\+\)/gi;
+  /판매가(?= |$):?|끝났어요|장바구니 ?담기$|\(?\d+ ?(?:k?g|ml|l|개|구|매|입) ?당 ?[\d,]+ ?원\)?|\(?개당 ?[\d,]+ ?원\)?|(?:최대 ?)?[\d,]+ ?원 ?적립|\(\+\)| x$/gi;
 
 /** Matched with spaces and removed: words that label an item's price. */
 export const PRICE_LABELS =

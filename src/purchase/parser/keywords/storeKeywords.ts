@@ -31,5 +31,7 @@ export const ORDER_APPS: readonly (readonly [string, RegExp])[] = [
   ['홈플러스', /매직배송|홈플러스/],
   ['롯데마트', /롯데마트/],
   ['GS25', /우리동네gs|gs25/i],
+  ['11번가', /11번가/],
+  ['G마켓', /g마켓|gmarket/i],
   ['네이버', /네이버(?:장보기|쇼핑)|스마트스토어/],
 ];

@@ -26,7 +26,8 @@ export const SUMMARY_WORD = new RegExp(
 export const SUMMARY_PHRASES = createPattern(`
   합계$ ^합계 소계$ 총액 금액 물품가 부가세 공급가 구매액 [과면]세물품 거스름
   신용카드 체크카드 카드결제 일시불 결제$ 페이$ pay$ 머니$ 상품권$ 포인트$
-  포인트사용 적립금 할인$ 할인액 에누리 쿠폰$ 절사 ^dc$ cpn irc$ discount
+  포인트사용 적립금 할인$ 할인액 에누리 쿠폰$ 절사 ^dc$ cpn irc$ discount 계좌이체
+  (?:국민|신한|현대|롯데|하나|우리|농협|비씨|뱅크|bc|kb|nh)카드$
   ^[합함힙할한핟햅][계게겨겔]$ ^[일할활힐][인민]$
 `);
 
@@ -34,13 +35,14 @@ export const SUMMARY_PHRASES = createPattern(`
 export const LABEL_REMNANT =
   /^[과면세물품부가합계총목수량금액]{0,6}$|^[합총]|^.{0,3}[계게]$|[액맥]$|[물불룰볼][품픔룸]|수량/;
 
-/** Labels that are also recognized with a few misread letters. */
+/** Also recognized with a few misread letters. A label precedes its own suffixes. */
 export const COMMON_LABELS = `
-  총합계 합계금액 판매합계 매출합계 총구매액 구매금액 상품금액 주문금액 결제금액
-  총결제금액 결제대상금액 받을금액 받은금액 내실금액 청구금액 부가세 과세물품
-  면세물품 과세물품가액 면세물품가액 부가세과세물품가액 부가세면세물품가액 과세합계
+  총합계 합계금액 판매합계 매출합계 총구매액 구매금액 상품금액 주문금액 총결제금액
+  결제금액 결제대상금액 받을금액 받은금액 내실금액 청구금액 부가세 과세물품
+  면세물품 부가세과세물품가액 부가세면세물품가액 과세물품가액 면세물품가액 과세합계
   면세합계 신용카드 신용카드지불 신용액 카드결제 거스름돈 할인금액 할인총금액
-  할인합계 행사할인 쿠폰할인 카드할인 할인쿠폰 에누리 총품목수량
+  할인합계 행사할인 쿠폰할인 카드할인 할인쿠폰 에누리 총품목수량 승인금액 배송비 배달비
+  배달팁 배달요금 금액 합계 할인
 `
   .trim()
   .split(/\s+/);
@@ -68,7 +70,7 @@ export const ROLE_PATTERNS: readonly (readonly [SummaryRole, RegExp])[] = [
   ['vat', /부가세|부가가치세|세액|vat|tax/],
   [
     'tender',
-    /카드|신용|현금|받은|내신|입금|승인|일시불|페이|머니|cash|card|credit|visa|pay$/,
+    /카드|신용|현금|받은|내신|입금|이체|승인|일시불|페이|머니|cash|card|credit|visa|pay$/,
   ],
   [
     'paid',
@@ -104,7 +106,7 @@ export const PAYMENT_DEDUCTION = createPattern(`
 export const GENERIC_DISCOUNT = /^할인금?액$/;
 
 export const FEE_LABEL =
-  /^(?:총|기본|추가)?(?:배송비|배송료|배달비|배달료|배달팁|배달요금|포장비|(?:delivery|shipping)(?:fee)?)/;
+  /^(?:총|기본|추가)?(?:배송비|배송료|배달비|배달료|배달팁|배달요금|포장비|봉투[값비]|(?:delivery|shipping)(?:fee)?)/;
 
 export const CHARGE_LABEL =
   /^(?:봉투|쇼핑백|공병|용기|컵|보증금)+(?:값|대|액|금액)?$/;

@@ -14,8 +14,9 @@ import {
 } from '../keywords/orderKeywords';
 import { ADDRESS } from '../keywords/receiptKeywords';
 import { FEE_LABEL } from '../keywords/summaryKeywords';
-import { classifyLabel } from '../readSummaryRow';
+import { classifyLabel, normalizeLabel } from '../readSummaryRow';
 import { extractLetters, removeSpaces } from '../text/compareText';
+import { replaceLookalikes } from '../text/readNumberTokens';
 
 /**
  * - `price`: has a price, and perhaps a name before it.
@@ -53,6 +54,8 @@ export interface OrderLine {
 /** A price that is not closed by a bracket, which marks an option row's price. */
 const PRICE =
   /(?:^|[^\d,.(])(?:(\d{1,3}(?:[,.]\d{3})+|\d+) ?원(?![가-힣)])|₩ ?(\d[\d,]*)|(\d{1,3}(?:,\d{3})+)1?(?=$| (?!원|k?g|m[lLg])))/g;
+const PRICE_WITH_LOOKALIKES =
+  /\b[\dlILSB][\dlIOoDSB]{0,2}[,.][\dlIOoDSB]{3}(?= ?원)/g;
 const QUANTITY_AFTER_PRICE =
   /(?:^|[^\d,.])(\d{1,3}) ?개(?!입)|^[^\d가-힣]*(\d{1,2})(?:$|[ 가-깋])/;
 const QUANTITY_BEFORE_PRICE =
@@ -111,7 +114,7 @@ function classifyText(
   const letters = extractLetters(text);
   const hasPrice = prices.length > 0;
   if (
-    FEE_LABEL.test(letters) ||
+    FEE_LABEL.test(normalizeLabel(letters)) ||
     (letters !== '' &&
       classifyLabel(quantity === null ? prefix : text) !== 'unknown') ||
     (hasPrice && /(?:^| )-\d[\d,.]* ?원?$/.test(fullText))
@@ -149,6 +152,7 @@ export function classifyOrderLine(line: Line): OrderLine {
     cancellation = 'soldOut';
   }
   const fullText = line.text
+    .replace(PRICE_WITH_LOOKALIKES, replaceLookalikes)
     .replace(CANCELLED_STATUS, '')
     .replace(SOLD_OUT, '')
     .replace(INLINE_DECOYS, '')

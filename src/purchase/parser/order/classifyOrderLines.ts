@@ -52,23 +52,49 @@ function isLabelledPrice(lines: readonly OrderLine[], index: number): boolean {
   );
 }
 
+/** True when the price at `index` is between a status and a name. */
+function precedesName(lines: readonly OrderLine[], index: number): boolean {
+  let statusIndex = index - 1;
+  while (lines[statusIndex]?.type === 'control') {
+    statusIndex--;
+  }
+  return (
+    isBarePrice(lines[index]) &&
+    lines[index + 1]?.type === 'text' &&
+    lines[statusIndex]?.type === 'status' &&
+    lines[statusIndex - 1]?.type !== 'text'
+  );
+}
+
+/** Moves each price below its name, when every price is printed above one. */
+function movePricesBelowNames(lines: readonly OrderLine[]): OrderLine[] {
+  const result = [...lines];
+  const isPriceFirst = lines.every(
+    (line, index) => line.type !== 'price' || precedesName(lines, index),
+  );
+  for (let index = 1; isPriceFirst && index < result.length; index++) {
+    if (result[index - 1].type === 'price' && result[index].type === 'text') {
+      [result[index - 1], result[index]] = [result[index], result[index - 1]];
+    }
+  }
+  return result;
+}
+
 /** Classifies each line alone, then corrects the types that depend on neighbours. */
 export function classifyOrderLines(lines: readonly Line[]): OrderLine[] {
-  return joinSplitLabels(lines.map(classifyOrderLine)).map(
-    (line, index, allLines) => {
-      if (isLabelledPrice(allLines, index)) {
-        return { ...line, type: 'price', text: '' };
-      }
-      if (line.mayBeName && isBarePrice(allLines[index + 1])) {
-        return { ...line, type: 'text', text: line.line.text, prices: [] };
-      }
-      if (line.type !== 'notice') {
-        return line;
-      }
-      const isName =
-        isBarePrice(allLines[index + 1]) &&
-        allLines[index - 1]?.type !== 'text';
-      return { ...line, type: isName ? 'text' : 'control' };
-    },
-  );
+  const joinedLines = joinSplitLabels(lines.map(classifyOrderLine));
+  return movePricesBelowNames(joinedLines).map((line, index, allLines) => {
+    if (isLabelledPrice(allLines, index)) {
+      return { ...line, type: 'price', text: '' };
+    }
+    if (line.mayBeName && isBarePrice(allLines[index + 1])) {
+      return { ...line, type: 'text', text: line.line.text, prices: [] };
+    }
+    if (line.type !== 'notice') {
+      return line;
+    }
+    const isName =
+      isBarePrice(allLines[index + 1]) && allLines[index - 1]?.type !== 'text';
+    return { ...line, type: isName ? 'text' : 'control' };
+  });
 }

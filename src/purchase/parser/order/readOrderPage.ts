@@ -8,6 +8,7 @@ import {
 } from '../entries';
 import { STORAGE_BADGE } from '../keywords/orderKeywords';
 import { removeSpaces } from '../text/compareText';
+import { readNumberTokens } from '../text/readNumberTokens';
 import { classifyOrderLines } from './classifyOrderLines';
 import { groupOrderLines, type ItemBlock } from './groupOrderLines';
 import { selectItemName } from './selectItemName';
@@ -25,6 +26,16 @@ const MAX_LIST_PRICE_RATIO = 3;
 
 function getBlockName(block: ItemBlock): string {
   return selectItemName(block.textLines.map(line => line.text));
+}
+
+/** Reads `name 2개` as two units when an option row prints the unit price. */
+function splitNameQuantity(entry: Entry, { textLines }: ItemBlock): Entry {
+  const match = /^(.*[^,]) ([1-9]\d?)개$/.exec(entry.name);
+  const quantity = Number(match?.[2]);
+  const hasUnitPrice = textLines
+    .flatMap(line => readNumberTokens(line.text))
+    .some(token => token.value * quantity === entry.amount);
+  return match && hasUnitPrice ? { ...entry, name: match[1], quantity } : entry;
 }
 
 /** Chooses the charged line total among a block's prices. */
@@ -63,6 +74,9 @@ function readPrice(block: ItemBlock, priceBasis: PriceBasis): Entry | null {
     return addAlternative({ ...entry, confidence: 'doubtful' }, 'misread', {
       amount: otherPrice,
     });
+  }
+  if (block.quantity === null && !option) {
+    return splitNameQuantity(entry, block);
   }
   const product = price * quantity;
   if (quantity === 1 || product > MAX_AMOUNT) {

@@ -5,12 +5,18 @@ import {
   DETAIL_LABEL,
   DETAIL_WORDS,
   METADATA,
+  USUAL_COLUMN_HEADER,
 } from '../keywords/receiptKeywords';
 import { classifyLabel, findLabel } from '../readSummaryRow';
-import { extractLetters, removeSpaces } from '../text/compareText';
+import {
+  calculateSimilarity,
+  extractLetters,
+  removeSpaces,
+} from '../text/compareText';
 import { readColumns, type Columns } from './readColumns';
 
 const MAX_SPLIT_LINE_COUNT = 3;
+const MIN_HEADER_SIMILARITY = 0.5;
 /** The code of a weighed item, printed in groups of five digits. */
 const SCALE_CODE = /\d{5} \d{5} \d{5}/;
 
@@ -57,11 +63,16 @@ export function isColumnHeader(text: string): boolean {
   }
   const letters = extractLetters(text);
   const titles = letters.match(COLUMN_TITLES) ?? [];
-  return (
+  if (titles.length === 0 || /합계|총/.test(letters)) {
+    return false;
+  }
+  const hasReadableTitles =
     titles.length >= 2 &&
     titles.join('').length * 2 >= letters.length &&
-    /품명|단가|수량금액|qty|price/.test(letters) &&
-    !/합계|총/.test(letters)
+    /품명|단가|수량금액|qty|price/.test(letters);
+  return (
+    hasReadableTitles ||
+    calculateSimilarity(letters, USUAL_COLUMN_HEADER) > MIN_HEADER_SIMILARITY
   );
 }
 

@@ -1,5 +1,9 @@
 import { addAlternative, createEntry, type Entry, type Line } from '../entries';
-import { DISCOUNT_WORDS, VOID_WORDS } from '../keywords/receiptKeywords';
+import {
+  DISCOUNT_WORDS,
+  OPTION_MARK,
+  VOID_WORDS,
+} from '../keywords/receiptKeywords';
 import { classifyLabel } from '../readSummaryRow';
 import { extractLetters } from '../text/compareText';
 import type { Columns } from './readColumns';
@@ -29,7 +33,20 @@ function convertToDiscount(entry: Entry, columns: Columns): Entry {
     : addAlternative(discount, 'misread', { kind: 'item' });
 }
 
-/** A row with one number may be noise, or a discount that lost its minus sign. */
+/** Adds the reading in which `27,000` is the quantity 2 and the amount 7,000. */
+function addJoinedQuantityReading(entry: Entry): Entry {
+  const match = /^(\d)([1-9]\d{2,})$/.exec(String(entry.amount));
+  const quantity = Number(match?.[1]);
+  const amount = Number(match?.[2]);
+  return amount % quantity === 0
+    ? addAlternative(entry, 'misread', { amount, quantity })
+    : entry;
+}
+
+/**
+ * A row with one number may be noise, a discount that lost its minus sign, or
+ * an item whose quantity is joined to its amount.
+ */
 function addSingleNumberReadings(
   entry: Entry,
   { amountToken, amount }: Columns,
@@ -49,8 +66,10 @@ function addSingleNumberReadings(
     return { ...removableEntry, confidence: 'doubtful' };
   }
   return isTable
-    ? addAlternative(removableEntry, 'misread', { kind: 'discount' })
-    : entry;
+    ? addAlternative(addJoinedQuantityReading(removableEntry), 'misread', {
+        kind: 'discount',
+      })
+    : addJoinedQuantityReading(entry);
 }
 
 /** Decides whether a priced row is an item, a discount or a void. */
@@ -71,6 +90,9 @@ export function createRowEntry(
       ? [{ cause: 'misread', reading: columns.alternative }]
       : [],
   });
+  if (entry.amount === 0 && OPTION_MARK.test(name)) {
+    return { ...entry, kind: 'noise' };
+  }
   if (VOID_WORDS.test(name)) {
     const voidEntry = { ...entry, name: name.replace(VOID_WORDS, '') };
     return isNegative

@@ -134,8 +134,12 @@ function matchImpliedQuantity(tokens: Tokens): Match | null {
 function matchJoinedUnitPrice(tokens: Tokens, text: string): Match | null {
   const [last, second, third] = tokens;
   const quantity = getQuantity(second);
-  const unitText = String(last.value / quantity).replace(/\B(?=\d{3}$)/, ',');
   const label = text.slice(0, second?.startIndex).trimEnd();
+  const separator = /[,.](?=\d{3}$)/.exec(label)?.[0] ?? '';
+  const unitText = String(last.value / quantity).replace(
+    /\B(?=\d{3}$)/,
+    separator,
+  );
   // One extra digit is as likely to be lost from the amount.
   const isConflict = getPrice(third) < (20 * last.value) / quantity;
   return !isConflict && last.value >= 100 && label.endsWith(unitText)
@@ -188,8 +192,9 @@ function matchUnconfirmed(tokens: Tokens, hasUnitPrices: boolean): Match {
   const isUnitPrice = (token: NumberToken | undefined): boolean =>
     token?.format === 'grouped' ||
     (hasUnitPrices && getPrice(token) >= 100 && getPrice(token) < 100_000);
+  const isFree = last.value === 0 && third?.value === 0;
 
-  if (third && isUnitPrice(third) && second?.format !== 'grouped') {
+  if (third && (isFree || isUnitPrice(third)) && second?.format !== 'grouped') {
     const quantity = isQuantity(second) ? getQuantity(second) : 1;
     return last.value === 0
       ? createMatch(tokens, 3, quantity, 'unchecked')

@@ -10,7 +10,7 @@ import { createRowEntry, type RowContext } from './createRowEntry';
 import { isDiscountRow } from './findItemSection';
 import type { Columns } from './readColumns';
 
-const ROW_NUMBER = /(?:^| )0\d{1,2}(?![\d,])/;
+const ROW_NUMBER = /(?:^| )0\d{1,2}(?![\d,]|[\d,. ]+$)/;
 const MAX_STRAY_LETTER_COUNT = 4;
 
 export function createRowContext(rows: readonly PaperRow[]): RowContext {
@@ -68,7 +68,8 @@ function endsInNameDigits(
   if (!next) {
     return hasNameRows && isSingleNumber && (isPlain || columns.amount < 1000);
   }
-  if (!isNumbersRow(next, line.text) || isDiscountRow(next)) {
+  const isVoid = next.columns?.hasNegativeQuantity;
+  if (!isNumbersRow(next, line.text) || (isDiscountRow(next) && !isVoid)) {
     return false;
   }
   return next.columns?.columnCount === 1

@@ -8,6 +8,7 @@ import {
 import { matchesTotal, ROUNDING_UNIT, sumBy } from '../numbers';
 import {
   findCheckoutDiscount,
+  isDeduction,
   isTendered,
   listPaidRows,
   selectRows,
@@ -72,10 +73,7 @@ function listSubsets(rows: readonly SummaryRow[]): SummaryRow[][] {
  */
 export function listPaidSettlements(bill: Bill): Settlement[] {
   const deductions = bill.summaryRows
-    .filter(
-      ({ role }) =>
-        role === 'discount' || role === 'points' || role === 'refund',
-    )
+    .filter(isDeduction)
     .slice(0, MAX_DEDUCTION_COUNT);
   const subtotals = selectRows(bill, 'subtotal');
   const convertSubtotal = createSubtotalConverter(bill);

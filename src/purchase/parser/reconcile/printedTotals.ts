@@ -18,6 +18,10 @@ export function selectRows(
     .slice(0, MAX_ROWS_PER_ROLE);
 }
 
+export function isDeduction({ role }: SummaryRow): boolean {
+  return role === 'discount' || role === 'points' || role === 'refund';
+}
+
 export function sumAmounts(rows: readonly { amount: number }[]): number {
   return sumBy(rows, row => row.amount);
 }

@@ -23,6 +23,7 @@ import {
   type Settlement,
 } from './listSettlements';
 import { isTendered, listPaidRows, selectRows } from './printedTotals';
+import { calculateMinTotal, removeFalseTotals } from './removeFalseTotals';
 
 export interface ReconciledBill extends Bill {
   paidTotal: number | null;
@@ -42,7 +43,7 @@ function findSolution(
   settlements: readonly Settlement[],
   corrections: readonly Correction[],
   isDiscountUncertain = false,
-): ReconciledBill | null {
+): (ReconciledBill & { paidTotal: number }) | null {
   const sum = sumBy(bill.entries, getSignedAmount);
   const correctionsByDifference = new Map(
     corrections
@@ -96,24 +97,29 @@ function addRepeatedDiscountReadings(bill: Bill): Entry[] {
   );
 }
 
+/** Returns the most reliable plausible total when the entries match none. */
+function findUnmatchedTotal(bill: Bill): number | null {
+  const sum = sumBy(bill.entries, getSignedAmount);
+  const minTotal = calculateMinTotal(bill);
+  const candidates = [
+    ...listPaidRows(bill),
+    ...selectRows(bill, 'subtotal'),
+    // An unlabelled amount below the sum may be a tax base.
+    ...selectRows(bill, 'unknown').filter(row => row.amount > sum),
+  ];
+  return candidates.find(row => row.amount >= minTotal)?.amount ?? null;
+}
+
 /**
  * Returns the amount paid when no settlement explains it. `derivedTotal` is an
  * amount on which the entries and another row agree. It replaces the printed
  * amount only when the payments or the tax rows show that it is misread.
  */
-function choosePaidTotal(
-  bill: Bill,
-  derivedTotal: number | null,
-): number | null {
-  const [paidRow] = listPaidRows(bill);
-  if (!paidRow || derivedTotal === null) {
-    // An unlabelled amount below the sum may be a tax base.
-    const sum = sumBy(bill.entries, getSignedAmount);
-    const printedRow =
-      paidRow ??
-      selectRows(bill, 'subtotal')[0] ??
-      selectRows(bill, 'unknown').find(row => row.amount > sum);
-    return derivedTotal ?? printedRow?.amount ?? null;
+function choosePaidTotal(bill: Bill, derivedTotal: number): number {
+  const minTotal = calculateMinTotal(bill);
+  const paidRow = listPaidRows(bill).find(row => row.amount >= minTotal);
+  if (!paidRow) {
+    return derivedTotal;
   }
   const isMisread =
     !isTendered(bill, paidRow.amount) &&
@@ -131,8 +137,8 @@ function choosePaidTotal(
  */
 export function reconcileBill(originalBill: Bill): ReconciledBill {
   const bill = {
-    ...originalBill,
     entries: addRepeatedDiscountReadings(originalBill),
+    summaryRows: removeFalseTotals(originalBill),
   };
   const corrections = listCorrections(bill.entries);
   const paidSettlements = listPaidSettlements(bill);
@@ -161,7 +167,7 @@ export function reconcileBill(originalBill: Bill): ReconciledBill {
   return (
     findSolution(bill, paidSettlements, listCorrectionPairs(corrections)) ?? {
       ...bill,
-      paidTotal: choosePaidTotal(bill, null),
+      paidTotal: findUnmatchedTotal(bill),
       discountRows: [],
       isDiscountUncertain: false,
       correctionCount: Infinity,

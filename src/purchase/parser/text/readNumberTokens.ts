@@ -40,6 +40,14 @@ const DIGIT_BY_LOOKALIKE: Readonly<Record<string, string>> = {
   B: '8',
 };
 
+/** Replaces each letter that OCR confuses with a digit. */
+export function replaceLookalikes(text: string): string {
+  return text.replace(
+    /\D/g,
+    character => DIGIT_BY_LOOKALIKE[character] ?? character,
+  );
+}
+
 function createValue(
   format: NumberFormat,
   digits: string,
@@ -57,9 +65,7 @@ function parseDigits(text: string, hasCurrency: boolean): NumberValue | null {
     const format = hasCurrency ? 'grouped' : 'plain';
     return createValue(/^0\d\d/.test(text) ? 'code' : format, text);
   }
-  const digits = text
-    .replace(/[^\d,.']/g, character => DIGIT_BY_LOOKALIKE[character])
-    .replace(/[,.']+/g, ',');
+  const digits = replaceLookalikes(text).replace(/[,.']+/g, ',');
   if (GROUPED_DIGITS.test(digits)) {
     return createValue('grouped', digits, true);
   }

@@ -1,8 +1,17 @@
+const LEADING_MARKS = /^(?:\([*#]\)|[x×] |[^가-힣a-zA-Z\d[(\u4e00-\u9fff])+/;
+/** A word of symbols that no name contains, and at most two characters after it. */
+const STRAY_ENDING = / [.,'`]*[.;|_`「」『』{}][.,'`]*(?: [^ ]| [^가-힣 ]\d)?$/;
+/** A word without letters or digits. */
+const SYMBOL_ENDING = / [^가-힣a-zA-Z\d)\]\u4e00-\u9fff]*$/;
+/** Marks that touch the last word. An ellipsis after it shows truncation and stays. */
+const TRAILING_MARKS = /(\.{2,})?[*#:;_.'"`|=~“”‘’]*$/;
+
 /** Removes tax marks and stray punctuation from both ends of a name. */
 export function trimName(text: string): string {
   return text
-    .replace(/^(?:\([*#]\)|[x×] |[^가-힣a-zA-Z\d[(\u4e00-\u9fff])+/, '')
-    .replace(/(?: [^가-힣a-zA-Z\d)\]\u4e00-\u9fff ]+|[ *#:_])$/, '')
-    .replace(/ [^가-힣a-zA-Z\d)\]\u4e00-\u9fff]*$/, '')
+    .replace(LEADING_MARKS, '')
+    .replace(STRAY_ENDING, '')
+    .replace(SYMBOL_ENDING, '')
+    .replace(TRAILING_MARKS, '$1')
     .replace(/([[(]) | (?=[\]) ])/g, '$1');
 }
