@@ -19,8 +19,6 @@ export async function startOcrWorker(assetPaths: AssetPaths): Promise<Worker> {
   await worker.setParameters({
     tessedit_pageseg_mode: PSM.SINGLE_BLOCK,
     preserve_interword_spaces: '1',
-    // Sauvola's local threshold keeps text in shadows.
-    thresholding_method: '2',
     // Diagnostics would otherwise be logged as console errors.
     debug_file: '/dev/null',
   });
@@ -43,14 +41,24 @@ function convertToFragments(page: Page): TextFragment[] {
     }));
 }
 
+/** Otsu's global threshold suits even light; Sauvola's local one keeps text in shadows. */
+const THRESHOLDING_METHODS = { otsu: '0', sauvola: '2' };
+
+/** Reads with each thresholding method and keeps the more confident result. */
 export async function recognizeRows(
   worker: Worker,
   image: ImageLike,
 ): Promise<string[]> {
-  const { data } = await worker.recognize(
-    image,
-    { rotateAuto: true },
-    { text: false, blocks: true },
-  );
-  return groupFragmentsIntoRows(convertToFragments(data));
+  const pages: Page[] = [];
+  for (const method of Object.values(THRESHOLDING_METHODS)) {
+    await worker.setParameters({ thresholding_method: method });
+    const { data } = await worker.recognize(
+      image,
+      { rotateAuto: true },
+      { blocks: true },
+    );
+    pages.push(data);
+  }
+  pages.sort((left, right) => right.confidence - left.confidence);
+  return groupFragmentsIntoRows(convertToFragments(pages[0]));
 }
