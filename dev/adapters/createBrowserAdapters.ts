@@ -1,3 +1,4 @@
+import { enableScreens } from 'react-native-screens';
 import type {
   Adapters,
   Permissions,
@@ -13,6 +14,9 @@ import {
 } from './browserComponents';
 import { backupArchive, receiptImageStore } from './browserFiles';
 import { openBrowserDatabase } from './openBrowserDatabase';
+
+// Hides inactive tabs, as on a phone. The browser would otherwise lay out and paint all five.
+enableScreens();
 
 function createPermissions(params: URLSearchParams): Permissions {
   const checkCamera = async (): Promise<boolean> =>

@@ -1,5 +1,7 @@
+import { NavigationContext } from '@react-navigation/native';
 import {
   keepPreviousData,
+  notifyManager,
   QueryClient,
   useInfiniteQuery,
   useQuery,
@@ -8,11 +10,14 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useContext } from 'react';
 import { useDatabase } from '../context/DatabaseContext';
 import type { Page } from '../database/queryRanges';
 import type { Database } from '../types/adapters';
 
 export function createQueryClient(): QueryClient {
+  // The default, a timeout, shows a finished read one frame later.
+  notifyManager.setScheduler(callback => Promise.resolve().then(callback));
   return new QueryClient({
     defaultOptions: {
       // Only a write makes data stale. Nothing is cached past unmount, so a
@@ -28,15 +33,31 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+const UNFOCUSED_READ_DELAY_MS = 300;
+
+/** Delays an unfocused screen's reads, so that the focused screen paints first after a write. */
+function usePrioritizedDatabase(): () => Promise<Database> {
+  const database = useDatabase();
+  const navigation = useContext(NavigationContext);
+  return async () => {
+    if (navigation?.isFocused() === false) {
+      await new Promise<void>(resolve =>
+        setTimeout(resolve, UNFOCUSED_READ_DELAY_MS),
+      );
+    }
+    return database;
+  };
+}
+
 /** While a new `queryKey` loads, the previous data stays on screen. */
 export function useDatabaseQuery<Data>(
   queryKey: QueryKey,
   readData: (database: Database) => Promise<Data>,
 ): UseQueryResult<Data> {
-  const database = useDatabase();
+  const waitForDatabase = usePrioritizedDatabase();
   return useQuery({
     queryKey,
-    queryFn: () => readData(database),
+    queryFn: async () => readData(await waitForDatabase()),
     placeholderData: keepPreviousData,
   });
 }
@@ -50,10 +71,11 @@ export function usePagedQuery<Item>(
   readPage: (database: Database, offset: number) => Promise<Page<Item>>,
   isEnabled: boolean = true,
 ): UseInfiniteQueryResult<Item[]> {
-  const database = useDatabase();
+  const waitForDatabase = usePrioritizedDatabase();
   return useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => readPage(database, pageParam),
+    queryFn: async ({ pageParam }) =>
+      readPage(await waitForDatabase(), pageParam),
     initialPageParam: 0,
     getNextPageParam: page => page.nextOffset,
     select: flattenPages,

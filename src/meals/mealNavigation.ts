@@ -14,14 +14,14 @@ export function openMealForm(
   }
 }
 
-/** An edit returns to the meal. A new meal opens Meals, where it is listed. */
+/** An edit returns to the meal. A new meal returns to the tab, not to the meal that it repeats. */
 export function closeMealForm(
-  navigation: Pick<RootNavigation, 'goBack' | 'popTo'>,
+  navigation: Pick<RootNavigation, 'goBack' | 'popToTop'>,
   isEditing: boolean,
 ): void {
   if (isEditing) {
     navigation.goBack();
   } else {
-    navigation.popTo('Tabs', { screen: 'Meals' });
+    navigation.popToTop();
   }
 }

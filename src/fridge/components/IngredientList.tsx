@@ -84,6 +84,8 @@ export const IngredientList = memo(
 
     return (
       <FlatList
+        // A new search starts at the top and renders only the first screen of cards.
+        key={searchText}
         data={items}
         renderItem={({ item }) =>
           'name' in item ? (

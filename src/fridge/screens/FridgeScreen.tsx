@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchBox } from '../../components/SearchBox';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useTabPreloading } from '../../hooks/useTabPreloading';
 import {
   hasUsedUpIngredients,
   listActiveIngredients,
@@ -29,6 +30,7 @@ export function FridgeScreen(): ReactElement {
     activeIngredients: await listActiveIngredients(database),
     hasUsedUp: await hasUsedUpIngredients(database),
   }));
+  useTabPreloading(query.isSuccess);
 
   const handleAdd = useCallback(() => {
     // A leftover search would hide the new ingredients.

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -13,22 +13,24 @@ interface Props {
   dateStyle: DateStyle;
 }
 
-export function MealSummaryLine({ meal, dateStyle }: Props): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <SummaryLine
-      title={
-        meal.title ?? meal.ingredientNames ?? t(`untitledMeals.${meal.kind}`)
-      }
-      titleLineCount={meal.title ? undefined : 2}
-      value={formatWon(t, meal.total)}
-    >
-      <View style={layout.wrapRow}>
-        <MealKindBadge kind={meal.kind} />
-        <AppText variant="caption" color="textSecondary">
-          {formatDate(t, meal.eatenAt, dateStyle)}
-        </AppText>
-      </View>
-    </SummaryLine>
-  );
-}
+export const MealSummaryLine = memo(
+  ({ meal, dateStyle }: Props): ReactElement => {
+    const { t } = useTranslation();
+    return (
+      <SummaryLine
+        title={
+          meal.title ?? meal.ingredientNames ?? t(`untitledMeals.${meal.kind}`)
+        }
+        titleLineCount={meal.title ? undefined : 2}
+        value={formatWon(t, meal.total)}
+      >
+        <View style={layout.wrapRow}>
+          <MealKindBadge kind={meal.kind} />
+          <AppText variant="caption" color="textSecondary">
+            {formatDate(t, meal.eatenAt, dateStyle)}
+          </AppText>
+        </View>
+      </SummaryLine>
+    );
+  },
+);
