@@ -9,7 +9,7 @@ import { extractLetters } from './text/compareText';
 const MAX_DISCOUNT_DISTANCE = 40;
 const ALL_DISCOUNT_WORDS = new RegExp(DISCOUNT_WORDS.source, 'g');
 
-export interface ItemDiscount {
+interface ItemDiscount {
   item: Entry;
   /** The letters of the item's name. */
   letters: string;

@@ -17,9 +17,14 @@ function isNonFood(name: string): boolean {
   return NON_FOOD.test(compactName) && !FOOD_EXCEPTIONS.test(compactName);
 }
 
-function getRowKind({ kind, name, amount }: Entry): ParsedRowKind | null {
+function getRowKind({
+  kind,
+  name,
+  amount,
+  isFee,
+}: Entry): ParsedRowKind | null {
   if (kind === 'item') {
-    return isNonFood(name) ? 'nonFood' : 'food';
+    return isFee || isNonFood(name) ? 'nonFood' : 'food';
   }
   const isHidden =
     kind === 'noise' ||

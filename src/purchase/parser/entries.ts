@@ -10,7 +10,7 @@ export interface Line {
 }
 
 /** `void` reverses an earlier item. `noise` is not shown in review. */
-export type EntryKind =
+type EntryKind =
   'item' | 'discount' | 'void' | 'cancelled' | 'overlap' | 'noise';
 
 /**

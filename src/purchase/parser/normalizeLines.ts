@@ -18,6 +18,8 @@ const SYMBOL_REPLACEMENTS: readonly Replacement[] = [
 const NUMBER_REPLACEMENTS: readonly Replacement[] = [
   // Leader dots and rules.
   [/[-=_.]{4,}|_{2,}/g, ' '],
+  // The last group of a masked card number, which is not a negative amount.
+  [/\*{3} ?- ?\d{4}\b/g, '***-****'],
   // A misread `원`.
   [/(\d{3})[와-왼운-윈권](?=\)?$| )/g, '$1원'],
   // `12, 300` and `12 ,300`.
@@ -39,7 +41,7 @@ const NUMBER_REPLACEMENTS: readonly Replacement[] = [
   [/([가-힣]:)(?=-?\d+원?$)/g, '$1 '],
   [/([가-힣])(?=\d{3,}원$)/g, '$1 '],
   // A discount in accounting brackets.
-  [/(할인|discount) ?\(([\d,]{3,})\)$/gi, '$1 -$2'],
+  [/((?:할인|에누리|쿠폰|discount)[ \d%)\]]*?) ?\(([\d,.]{3,})\)$/gi, '$1 -$2'],
   // A spaced minus before the last amount.
   [/(^| )- (?=\d[\d,.]* ?원?[^\d가-힣]{0,3}$)/g, '$1-'],
 ];

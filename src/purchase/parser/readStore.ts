@@ -12,14 +12,15 @@ import { trimName } from './text/trimName';
 
 const MAX_HEADER_LINE_COUNT = 12;
 const MAX_STORE_LENGTH = 30;
-/** Punctuation or a short number. `24` and `25` end convenience stores' names. */
-const STRAY_WORD = /^(?!2[45]$)[^가-힣a-z&\u4e00-\u9fff]{0,2}$/i;
+/** Punctuation, or a short number at an end. `24` and `25` end chains' names. */
+const STRAY_WORDS =
+  /^\d\d? (?=[가-힣])| [.,:;'|~](?= )|(?: (?!2[45])[^가-힣a-zA-Z ]{1,2})+$/g;
 
 /** Removes the company form, and the phone or business number after a name. */
 function cleanStoreName(text: string): string {
   const name = text
     .replace(
-      /(?:[(#[]? ?\d{2,4}[-) ]+\d{2}|#\d|\d{7}|\btel\b|전화|대표|사업자|www).*/i,
+      /(?:[(#[]? ?\d{2,4}[-) ]+\d{2}|#\d|\d{7}|\btel\b|전화|대표|성 ?명|사업자|www).*/i,
       '',
     )
     .replace(/^.*\( ?주 ?\)(?=.{3})|\(? ?주 ?\)|주식회사|["[\]]/g, '')
@@ -28,13 +29,6 @@ function cleanStoreName(text: string): string {
       CHAIN_NAMES.test(whole.slice(logo.length)) ? '' : logo,
     );
   return trimName(name.replace(/_/g, ' ').trim());
-}
-
-function removeStrayWords(name: string): string {
-  return name
-    .split(' ')
-    .filter(word => !STRAY_WORD.test(word))
-    .join(' ');
 }
 
 function scoreStoreName(name: string, index: number): number {
@@ -84,7 +78,7 @@ export function readLabelledStore(lines: readonly Line[]): string | null {
     const match = STORE_LABEL.exec(text);
     const name = match ? cleanStoreName(match[1]) : '';
     if (extractLetters(name).length >= 2) {
-      return removeStrayWords(name).slice(0, MAX_STORE_LENGTH);
+      return name.replace(STRAY_WORDS, '').slice(0, MAX_STORE_LENGTH);
     }
   }
   return null;
@@ -101,7 +95,7 @@ export function readReceiptStore(
   const scores = names.map(scoreStoreName);
   const bestScore = Math.max(0, ...scores);
   return bestScore > 0
-    ? removeStrayWords(names[scores.indexOf(bestScore)])
+    ? names[scores.indexOf(bestScore)].replace(STRAY_WORDS, '')
     : null;
 }
 

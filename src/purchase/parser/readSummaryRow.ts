@@ -6,7 +6,11 @@ import {
   SUMMARY_PHRASES,
   SUMMARY_WORD,
 } from './keywords/summaryKeywords';
-import { countJamoDifferences, extractLetters } from './text/compareText';
+import {
+  countJamoDifferences,
+  extractLetters,
+  removeSpaces,
+} from './text/compareText';
 import {
   isAmountToken,
   readNumberTokens,
@@ -42,9 +46,12 @@ function hasOnlySummaryWords(letters: string): boolean {
 export function normalizeLabel(text: string): string {
   const letters = extractLetters(text);
   const label = COMMON_LABELS.find(common => endsWithLabel(letters, common));
-  return label === undefined || hasOnlySummaryWords(letters)
-    ? letters
-    : letters.slice(0, -label.length) + label;
+  if (label === undefined || hasOnlySummaryWords(letters)) {
+    return letters;
+  }
+  // After any other word, the ending belongs to a name, as in `견과 혼합 1개`.
+  const prefix = letters.slice(0, -label.length);
+  return hasOnlySummaryWords(prefix.slice(-2)) ? prefix + label : letters;
 }
 
 /** Returns `unknown` for text that could be a product name. */
@@ -57,6 +64,14 @@ export function classifyLabel(text: string): SummaryRole {
     return 'unknown';
   }
   return ROLE_PATTERNS.find(rule => rule[1].test(label))?.[0] ?? 'unknown';
+}
+
+/** Below the items, a label that names any card is a payment. */
+function classifySummaryLabel(label: string): SummaryRole {
+  const role = classifyLabel(label);
+  return role === 'unknown' && extractLetters(label).endsWith('카드')
+    ? 'tender'
+    : role;
 }
 
 /** Returns the role of a row with a negative amount. */
@@ -100,13 +115,13 @@ export function readSummaryRow(line: Line): SummaryRow | null {
     return null;
   }
   const label = line.text.slice(0, token.startIndex);
-  const role = classifyLabel(label);
+  const role = classifySummaryLabel(label);
   const name = trimName(label.replace(/(?: [-\d,.]+원?)* $/, ''));
   const isLetterSpaced = role !== 'unknown' && / [가-힣](?: |$)/.test(name);
   return {
     line,
     role: token.isNegative ? classifyDeduction(role, label) : role,
-    name: isLetterSpaced ? name.replace(/ /g, '') : name,
+    name: isLetterSpaced ? removeSpaces(name) : name,
     amount: token.value,
   };
 }

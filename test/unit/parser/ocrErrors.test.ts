@@ -40,6 +40,24 @@ describe('OCR errors', () => {
       paidTotal: 24140,
     },
     {
+      title: 'a quantity that is joined to the amount or to the name',
+      text: `
+        콩자반 1 3,500
+        오이무침 29,000
+        동그랑땡 1 6,000
+        무생채 1 3,000
+        깻잎전2 8,000
+        호박죽 1 4,000
+        합계 33,500`,
+      items: `
+        콩자반 = 3500
+        오이무침 = 9000 x2 ?
+        동그랑땡 = 6000
+        무생채 = 3000
+        깻잎전 = 8000 x2
+        호박죽 = 4000`,
+    },
+    {
       title: 'a unit price that is joined to the name',
       text: `
         매실청3,900 1 3,900

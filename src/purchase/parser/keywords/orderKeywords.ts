@@ -11,7 +11,7 @@ export const ORDER_SCREEN = createPattern(`
 /** The status of the items below it. */
 export const ACTIVE_STATUS = createPattern(String.raw`
   배[송달](?:완료|중|준비|예정|시작) 상품준비 (?:주문|결제|픽업)완료 구매확정
-  [\d)]도착 도착(?:예정|완료|$)
+  [\d)]도착 도착(?:예정|완료|보장|$)
 `);
 
 /** Headings, badges and buttons, which separate items. */
@@ -21,7 +21,7 @@ export const SCREEN_CONTROLS = createPattern(String.raw`
   ^[^가-힣]*(?:[가-힣]{0,6}배송|로켓(?:프레시|와우|새벽|내일|직구)?)[^가-힣]*[건개]?$
   장바구니 바로구매 구매하기 다시담기 상품담기 펼치기 더보기 상세보기 문의 반품 영수증
   검색 (?:리뷰|후기)(?:쓰|작성|보기|를) (?:전체|선택)(?:선택|삭제) 옵션변경 판매[자처](?!로켓.)
-  받는분 받는사람 연락처 적립 이상(?:구매|주문|무료) ^[^가-힣]*(?:접기|담기|재구매|재주문|상품정보)[^가-힣]*$
+  받는분 받는사람 연락처 적립 이상(?:구매|주문|무료) ^[^가-힣]*(?:접기|담기|삭제|재구매|재주문|상품정보)[^가-힣]*$
   \d{4}[./-]\d{1,2}[./-]\d \d:\d\d ^총?\d+건$
 `);
 
@@ -64,7 +64,8 @@ export const STORAGE_BADGE = /^(?:냉장|냉동|상온|실온)(?: |$)/;
 export const OPTION_PREFIX = /^(?:[•·└-]|\[?(?:옵션|선택)\]? ?[:\d ])/;
 
 /** Apps that print the price of one unit, and a status above each shipment. */
-export const UNIT_PRICE_APPS = /로켓|쿠팡|coupang|주문관리/i;
+export const UNIT_PRICE_APPS = /로켓|쿠팡(?!이츠)|coupang|주문관리/i;
 
 /** Apps that print the price of the whole line. */
-export const LINE_PRICE_APPS = /샛별|컬리|kurly|다시담기|배민|b마트|배달정보/i;
+export const LINE_PRICE_APPS =
+  /샛별|컬리|kurly|다시담기|배민|b마트|쿠팡이츠|배달정보/i;

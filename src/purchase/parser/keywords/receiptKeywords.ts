@@ -40,8 +40,13 @@ export const OPTION_MARK = /^[-+>▶▷►→└↳]/;
 export const GIFT_SUFFIX = / [[(]?(?:증정품?|사은품|행사|무료|덤|free)[\])]?$/i;
 
 /** The letters of a row that only describes the item above it. */
-export const DETAIL_LABEL = /^(?:정상가|정가|소비자가|수량|qty)[원개]?$/;
+export const DETAIL_LABEL =
+  /^(?:(?:정상?|소비자|일반|할인적용)가|수량|qty)[원개]?$/;
+
+/** A row that gives an attribute of the product above it. */
+export const ATTRIBUTE_LABEL =
+  /^[^가-힣\d]*(?:원산지|생산[자지]|도축장|(?:유통|소비)기한)(?![가-힣])/;
 
 /** Words that may share a row with the numbers of the name above. */
 export const DETAIL_WORDS =
-  /[중춤종][량랑]|단가|수량|금액|이력번호|바코드|[과면]세|행사|\d ?(?:kg|g|ml|l|개입?|입|ea)당?/gi;
+  /중[량랑]|단가|수량|금액|이력번호|바코드|[과면]세|행사|\d ?(?:kg|g|ml|l|개입?|입|ea)당?/gi;

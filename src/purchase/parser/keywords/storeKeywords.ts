@@ -12,8 +12,9 @@ export const CHAIN_NAMES = createPattern(`
 export const SHOP_SUFFIX =
   /(?:마트|마켓|[슈수]퍼|정육|축산|청과|수산|상회|식품|농장|유통|매장|푸드|[가-힣\d]점|mart|market|store)(?: |$)/i;
 
+/** Excludes a card slip's notice about a name that differs from the real one. */
 export const STORE_LABEL =
-  /(?:매 ?장 ?명|상 ?호 ?명?|가맹점 ?명|점 ?포 ?명|가게 ?명|판매처|\bstore) ?[:\]] ?:?(.+)/i;
+  /(?:(?:매 ?장|상 ?호|가맹점|점 ?포|가게) ?명[ :\]]|^상 ?호 |(?:상 ?호|판매처|\bstore) ?[:\]])(?!.*실제)(.+)/i;
 
 /** Header lines that are not a store's name. Matched without spaces. */
 export const HEADER_TITLES = createPattern(`

@@ -27,8 +27,7 @@ export const SUMMARY_PHRASES = createPattern(`
   합계$ ^합계 소계$ 총액 금액 물품가 부가세 공급가 구매액 [과면]세물품 거스름
   신용카드 체크카드 카드결제 일시불 결제$ 페이$ pay$ 머니$ 상품권$ 포인트$
   포인트사용 적립금 할인$ 할인액 에누리 쿠폰$ 절사 ^dc$ cpn irc$ discount 계좌이체
-  (?:국민|신한|현대|롯데|하나|우리|농협|비씨|뱅크|bc|kb|nh)카드$
-  ^[합함힙할한핟햅][계게겨겔]$ ^[일할활힐][인민]$
+  ^[합함][계게]$ ^일인$
 `);
 
 /** What OCR leaves of an unreadable label in the totals block. */
@@ -50,7 +49,7 @@ export const COMMON_LABELS = `
 /** The first match gives a summary label its role. */
 export const ROLE_PATTERNS: readonly (readonly [SummaryRole, RegExp])[] = [
   ['change', /거스름|잔돈|change/],
-  ['other', /적립(?!금)|적립금액|잔[액여]|보유|가용|누적|가능/],
+  ['other', /적립(?!금)|적립금액|잔[액여]|보유|가용|누[적계]|가능/],
   [
     'other',
     /(?:받은|현재|금회|발생)포인트|(?:수량|건수|품목수?|상품수)(?:[합소]계)?$|qty/,
@@ -59,7 +58,7 @@ export const ROLE_PATTERNS: readonly (readonly [SummaryRole, RegExp])[] = [
   ['paid', /할인후/],
   [
     'discount',
-    /할인(?!상품|품목)|에누리|쿠폰|절사|단수|끝전|^(?:카드)?행사(?:금액)?$|^[일할활힐][인민]$/,
+    /할인(?!상품|품목)|에누리|쿠폰|절사|단수|끝전|^(?:카드)?행사(?:금액)?$|^일인$/,
   ],
   ['discount', /discount|coupon|savings|^dc$|cpn|irc$/],
   ['points', /포인트|적립금|예치금|상품권|캐시|point|voucher|gift/],
@@ -79,7 +78,7 @@ export const ROLE_PATTERNS: readonly (readonly [SummaryRole, RegExp])[] = [
   ['tender', /결제$|지불/],
   [
     'subtotal',
-    /[합소총]계|총금?액|^[합계]$|^.[계게겨겔]$|(?:판매|구매|구입|매출|주문|거래|상품)총?(?:금?액|가격)|total/,
+    /[합소총]계|총금?액|^[합계]$|^.[계게]$|(?:판매|구매|구입|매출|주문|거래|상품)총?(?:금?액|가격)|total/,
   ],
   ['other', /금액/],
 ];
@@ -105,8 +104,11 @@ export const PAYMENT_DEDUCTION = createPattern(`
 /** A label that stores use both for one item's discount and for the sum. */
 export const GENERIC_DISCOUNT = /^할인금?액$/;
 
-export const FEE_LABEL =
-  /^(?:총|기본|추가)?(?:배송비|배송료|배달비|배달료|배달팁|배달요금|포장비|봉투[값비]|(?:delivery|shipping)(?:fee)?)/;
+export const FEE_WORDS = joinKeywords(
+  '배송[비료] 배달[비료팁] 배달요금 택배비 포장비 봉투[값비] ^delivery ^shipping',
+);
+
+export const FEE_LABEL = new RegExp(`^(?:총|기본|추가)?${FEE_WORDS}`);
 
 export const CHARGE_LABEL =
   /^(?:봉투|쇼핑백|공병|용기|컵|보증금)+(?:값|대|액|금액)?$/;

@@ -27,7 +27,7 @@ import { replaceLookalikes } from '../text/readNumberTokens';
  * - `advert`: the heading of recommended products.
  * - `detail`: has no words, but perhaps a quantity or a cancellation mark.
  */
-export type OrderLineType =
+type OrderLineType =
   | 'price'
   | 'labelled'
   | 'status'
@@ -56,6 +56,7 @@ const PRICE =
   /(?:^|[^\d,.(])(?:(\d{1,3}(?:[,.]\d{3})+|\d+) ?원(?![가-힣)])|₩ ?(\d[\d,]*)|(\d{1,3}(?:,\d{3})+)1?(?=$| (?!원|k?g|m[lLg])))/g;
 const PRICE_WITH_LOOKALIKES =
   /\b[\dlILSB][\dlIOoDSB]{0,2}[,.][\dlIOoDSB]{3}(?= ?원)/g;
+/** `2개`, or a number whose `개` is lost or misread. */
 const QUANTITY_AFTER_PRICE =
   /(?:^|[^\d,.])(\d{1,3}) ?개(?!입)|^[^\d가-힣]*(\d{1,2})(?:$|[ 가-깋])/;
 const QUANTITY_BEFORE_PRICE =
@@ -125,7 +126,9 @@ function classifyText(
   if (hasPrice && letters === '' && !OFFER_SUFFIX.test(suffix)) {
     return 'price';
   }
-  const compactText = removeSpaces(fullText);
+  const hasStatusColumn =
+    ACTIVE_STATUS.test(removeSpaces(suffix)) && !OFFER_SUFFIX.test(suffix);
+  const compactText = removeSpaces(hasStatusColumn ? prefix : fullText);
   if (ACTIVE_STATUS.test(compactText)) {
     return 'status';
   }

@@ -3,6 +3,9 @@ import { classifyLabel } from '../readSummaryRow';
 import { extractLetters } from '../text/compareText';
 import { classifyOrderLine, type OrderLine } from './classifyOrderLine';
 
+/** A quantity without a unit, after or before the name. */
+const QUANTITY_COLUMNS = [/ [1-9]\d?$/, /^[1-9]\d? /];
+
 export function isBarePrice(line: OrderLine | undefined): boolean {
   return line?.type === 'price' && extractLetters(line.text) === '';
 }
@@ -52,15 +55,13 @@ function isLabelledPrice(lines: readonly OrderLine[], index: number): boolean {
   );
 }
 
-/** True when the price at `index` is between a status and a name. */
-function precedesName(lines: readonly OrderLine[], index: number): boolean {
+/** True when a status, and no name, is above `lines[index]`. */
+function followsStatus(lines: readonly OrderLine[], index: number): boolean {
   let statusIndex = index - 1;
   while (lines[statusIndex]?.type === 'control') {
     statusIndex--;
   }
   return (
-    isBarePrice(lines[index]) &&
-    lines[index + 1]?.type === 'text' &&
     lines[statusIndex]?.type === 'status' &&
     lines[statusIndex - 1]?.type !== 'text'
   );
@@ -69,9 +70,15 @@ function precedesName(lines: readonly OrderLine[], index: number): boolean {
 /** Moves each price below its name, when every price is printed above one. */
 function movePricesBelowNames(lines: readonly OrderLine[]): OrderLine[] {
   const result = [...lines];
-  const isPriceFirst = lines.every(
-    (line, index) => line.type !== 'price' || precedesName(lines, index),
-  );
+  const isPriceFirst =
+    lines.some(
+      (line, index) => isBarePrice(line) && followsStatus(lines, index),
+    ) &&
+    lines.every(
+      (line, index) =>
+        line.type !== 'price' ||
+        (isBarePrice(line) && lines[index + 1]?.type === 'text'),
+    );
   for (let index = 1; isPriceFirst && index < result.length; index++) {
     if (result[index - 1].type === 'price' && result[index].type === 'text') {
       [result[index - 1], result[index]] = [result[index], result[index - 1]];
@@ -80,21 +87,47 @@ function movePricesBelowNames(lines: readonly OrderLine[]): OrderLine[] {
   return result;
 }
 
+/** Reads a number that every name beside a price has at one end as its quantity. */
+function readQuantityColumn(lines: readonly OrderLine[]): OrderLine[] {
+  const itemLines = lines.filter(hasInlineName);
+  const pattern = QUANTITY_COLUMNS.find(candidate => {
+    const numbers = itemLines.map(({ text, quantity }) =>
+      quantity === null ? Number(candidate.exec(text)?.[0]) : NaN,
+    );
+    const areRowNumbers = numbers.every(
+      (number, index) => number === numbers[0] + index,
+    );
+    return !areRowNumbers && numbers.every(number => number > 0);
+  });
+  return lines.map(line =>
+    pattern && hasInlineName(line)
+      ? {
+          ...line,
+          text: line.text.replace(pattern, ''),
+          quantity: Number(pattern.exec(line.text)?.[0]),
+        }
+      : line,
+  );
+}
+
 /** Classifies each line alone, then corrects the types that depend on neighbours. */
 export function classifyOrderLines(lines: readonly Line[]): OrderLine[] {
   const joinedLines = joinSplitLabels(lines.map(classifyOrderLine));
-  return movePricesBelowNames(joinedLines).map((line, index, allLines) => {
-    if (isLabelledPrice(allLines, index)) {
-      return { ...line, type: 'price', text: '' };
-    }
-    if (line.mayBeName && isBarePrice(allLines[index + 1])) {
-      return { ...line, type: 'text', text: line.line.text, prices: [] };
-    }
-    if (line.type !== 'notice') {
-      return line;
-    }
-    const isName =
-      isBarePrice(allLines[index + 1]) && allLines[index - 1]?.type !== 'text';
-    return { ...line, type: isName ? 'text' : 'control' };
-  });
+  return movePricesBelowNames(readQuantityColumn(joinedLines)).map(
+    (line, index, allLines) => {
+      if (isLabelledPrice(allLines, index)) {
+        return { ...line, type: 'price', text: '' };
+      }
+      if (line.mayBeName && isBarePrice(allLines[index + 1])) {
+        return { ...line, type: 'text', text: line.line.text, prices: [] };
+      }
+      if (line.type !== 'notice') {
+        return line;
+      }
+      const isName =
+        isBarePrice(allLines[index + 1]) &&
+        allLines[index - 1]?.type !== 'text';
+      return { ...line, type: isName ? 'text' : 'control' };
+    },
+  );
 }

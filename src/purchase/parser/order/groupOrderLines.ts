@@ -6,6 +6,8 @@ import { hasInlineName, isBarePrice } from './classifyOrderLines';
 const PRICE_WITH_QUANTITY = /원[^가-힣\d]*\d+개/;
 /** Either a button or the item's status. */
 const CANCEL_WORDING = /주문 ?취소$/;
+/** The most lines between a name and its price. */
+const MAX_BADGE_LINE_COUNT = 3;
 
 /** The lines of one product, top to bottom. */
 export interface ItemBlock {
@@ -24,7 +26,7 @@ export interface ItemBlock {
   isAfterOrder: boolean;
 }
 
-export interface OrderGroups {
+interface OrderGroups {
   blocks: ItemBlock[];
   summaryRows: SummaryRow[];
 }
@@ -117,11 +119,11 @@ function addPriceLine(
 
 function addSummaryRow(
   state: GroupingState,
-  row: SummaryRow | null,
+  row: SummaryRow,
   isAbovePrice: boolean,
 ): void {
   if (
-    row?.role === 'discount' &&
+    row.role === 'discount' &&
     hasPrice(state) &&
     (isAbovePrice || state.itemDiscountNames.has(row.name))
   ) {
@@ -130,9 +132,7 @@ function addSummaryRow(
     return;
   }
   startBlock(state);
-  if (row) {
-    state.summaryRows.push(row);
-  }
+  state.summaryRows.push(row);
 }
 
 function addDetailLine(
@@ -149,12 +149,21 @@ function addDetailLine(
   }
 }
 
+/** True when only badges and quantities separate `lines[index]` from a bare price. */
+function precedesPrice(lines: readonly OrderLine[], index: number): boolean {
+  return isBarePrice(
+    lines
+      .slice(index + 1, index + 1 + MAX_BADGE_LINE_COUNT)
+      .find(({ type }) => type !== 'control' && type !== 'detail'),
+  );
+}
+
 function addSeparator(
   state: GroupingState,
   line: OrderLine,
-  next: OrderLine | undefined,
+  isAbovePrice: boolean,
 ): void {
-  const isBetweenNameAndPrice = !hasPrice(state) && isBarePrice(next);
+  const isBetweenNameAndPrice = !hasPrice(state) && isAbovePrice;
   if (!isBetweenNameAndPrice) {
     startBlock(state);
   }
@@ -184,20 +193,19 @@ export function groupOrderLines(lines: readonly OrderLine[]): OrderGroups {
   lines.forEach((line, index) => {
     const next = lines[index + 1];
     state.block.isMarkAmbiguous ||= CANCEL_WORDING.test(line.line.text);
+    const row = line.type === 'labelled' ? readSummaryRow(line.line) : null;
     if (line.type === 'text') {
       addTextLine(state, line);
     } else if (line.type === 'price') {
       addPriceLine(state, line, isInlineLayout);
-    } else if (line.type === 'labelled') {
-      const row = readSummaryRow(line.line);
+    } else if (row) {
       addSummaryRow(state, row, index < lastPriceIndex);
-      state.block.isAfterOrder ||=
-        row !== null && isTotalRow(row) && index > firstPriceIndex;
+      state.block.isAfterOrder ||= isTotalRow(row) && index > firstPriceIndex;
     } else if (line.type === 'detail') {
       const precedesProduct = next?.type === 'text' || hasInlineName(next);
       addDetailLine(state, line, precedesProduct && !hasTrailingStatus);
     } else {
-      addSeparator(state, line, next);
+      addSeparator(state, line, precedesPrice(lines, index));
     }
     if (line.cancellation && line.type !== 'labelled') {
       state.block.cancellation = line.cancellation;

@@ -3,7 +3,11 @@ import {
   OPTION_PREFIX,
   STORAGE_BADGE,
 } from '../keywords/orderKeywords';
-import { extractAlphanumerics, extractLetters } from '../text/compareText';
+import {
+  extractAlphanumerics,
+  extractLetters,
+  getDisplayWidth,
+} from '../text/compareText';
 import { trimName } from '../text/trimName';
 
 /** A name and its option rows take at most this many lines. */
@@ -15,10 +19,6 @@ const MIN_REPEATED_RATIO = 0.5;
 
 const SIZE = /\d(?:k?g|ml|l|[가-힣])/i;
 const OPTION_ENDING = /(?: ?\d+ ?개)? ?\(?[\d, ]*원 ?\)$/;
-
-function getDisplayWidth(text: string): number {
-  return text.length + text.replace(/[^가-힣]/g, '').length;
-}
 
 /** True when most letter pairs of `text` occur in `earlierText`. */
 function repeatsText(text: string, earlierText: string): boolean {

@@ -16,7 +16,7 @@ const MISSING_ITEM_SCORE = -3.5;
 /** A path below this score is abandoned, which skips most name comparisons. */
 const MIN_PATH_SCORE = -4;
 
-export interface EntryPair {
+interface EntryPair {
   upperIndex: number;
   lowerIndex: number;
 }

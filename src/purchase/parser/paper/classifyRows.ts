@@ -1,6 +1,7 @@
 import type { Line, SummaryRole } from '../entries';
 import {
   ADDRESS,
+  ATTRIBUTE_LABEL,
   COLUMN_TITLES,
   DETAIL_LABEL,
   DETAIL_WORDS,
@@ -26,7 +27,7 @@ const SCALE_CODE = /\d{5} \d{5} \d{5}/;
  * - `text`: may be the name of the numbers below it.
  * - `code`: a barcode, a trace number, a weight or a rule.
  */
-export type RowType =
+type RowType =
   'columnHeader' | 'metadata' | 'priced' | 'labelled' | 'text' | 'code';
 
 export interface PaperRow {
@@ -41,7 +42,7 @@ type UnclassifiedRow = Pick<PaperRow, 'line' | 'columns'>;
 /** False for codes, weights and marks. */
 export function containsName(text: string): boolean {
   const remainder = text
-    .replace(/[A-Za-z]{0,3}\d{6,}/g, '')
+    .replace(/[A-Za-z]{0,3}\d{6,}(?: [개과면](?= |$))?/g, '')
     .replace(DETAIL_WORDS, '');
   return (
     /[가-힣\u4e00-\u9fff]|[a-z][a-z&'.-]*[a-z]/i.test(remainder) ||
@@ -90,6 +91,12 @@ function containsPrice({
   return isRoundAmount && (columnCount > 1 || !/(?:^|\D)\d{5}$/.test(label));
 }
 
+function describesItemAbove({ line, columns }: UnclassifiedRow): boolean {
+  return DETAIL_LABEL.test(extractLetters(line.text))
+    ? (columns?.columnCount ?? 1) === 1
+    : !columns && ATTRIBUTE_LABEL.test(line.text);
+}
+
 function classifyRow(row: UnclassifiedRow): PaperRow {
   const { line, columns } = row;
   const createRow = (
@@ -107,10 +114,7 @@ function classifyRow(row: UnclassifiedRow): PaperRow {
   if (isColumnHeader(line.text)) {
     return createRow('columnHeader');
   }
-  if (
-    DETAIL_LABEL.test(extractLetters(line.text)) &&
-    (columns?.columnCount ?? 1) === 1
-  ) {
+  if (describesItemAbove(row)) {
     return createRow('code');
   }
   const role = classifyLabel(findLabel(line.text) || line.text);

@@ -5,6 +5,8 @@ import { trimName } from '../text/trimName';
 const CODES =
   /(?:\b[A-Z]{1,3})?\d{8,}|(?:^| )\*?\d{6,7}(?= |$)|\[ ?[\d,. ]{3,}원?\]/g;
 const POINT_MARK = /^P(?: |(?=[가-힣([]))/;
+/** OCR reads a mark or a speck beside a name as a zero. */
+const STRAY_ZEROS = /^0 | 0$/g;
 
 const PADDED_NUMBER = /^(0\d\d?)(?!\d)/;
 /** Three digits, perhaps after stray marks; two digits; and unpadded numbers. */
@@ -59,6 +61,10 @@ export function cleanItemNames(entries: readonly Entry[]): Entry[] {
       rowNumber = readRowNumber(name, pattern);
       name = trimName(name.replace(pattern, ''));
     }
-    return { ...entry, rowNumber, name: name.replace(POINT_MARK, '') };
+    return {
+      ...entry,
+      rowNumber,
+      name: name.replace(POINT_MARK, '').replace(STRAY_ZEROS, ''),
+    };
   });
 }

@@ -4,6 +4,7 @@ import {
   OPTION_MARK,
   VOID_WORDS,
 } from '../keywords/receiptKeywords';
+import { ROUNDING_UNIT } from '../numbers';
 import { classifyLabel } from '../readSummaryRow';
 import { extractLetters } from '../text/compareText';
 import type { Columns } from './readColumns';
@@ -11,7 +12,7 @@ import type { Columns } from './readColumns';
 export interface RowContext {
   /** True when most names are printed above their numbers. */
   hasNameRows: boolean;
-  /** True when most items print more than one number. */
+  /** True when most items print more than one number, or several a unit price. */
   isTable: boolean;
   /** True when most amounts have a thousands separator. */
   hasGroupedAmounts: boolean;
@@ -72,6 +73,15 @@ function addSingleNumberReadings(
     : addJoinedQuantityReading(entry);
 }
 
+/** Reads `식혜2 3,000` as two units, in a table of quantities and amounts. */
+function splitQuantityFromName(entry: Entry): Entry {
+  const match = /^(.*[가-힣)])([1-9])$/.exec(entry.name);
+  const quantity = Number(match?.[2]);
+  return match && entry.amount % (ROUNDING_UNIT * quantity) === 0
+    ? { ...entry, name: match[1], quantity }
+    : entry;
+}
+
 /** Decides whether a priced row is an item, a discount or a void. */
 export function createRowEntry(
   line: Line,
@@ -110,7 +120,15 @@ export function createRowEntry(
     return convertToDiscount(entry, columns);
   }
   if (columns.columnCount === 1) {
-    return addSingleNumberReadings(entry, columns, context);
+    const lacksQuantity =
+      context.isTable &&
+      columns.confidence === 'unchecked' &&
+      name === columns.label;
+    return addSingleNumberReadings(
+      lacksQuantity ? splitQuantityFromName(entry) : entry,
+      columns,
+      context,
+    );
   }
   return hasDiscountWord
     ? addAlternative(entry, 'misread', { kind: 'discount' })

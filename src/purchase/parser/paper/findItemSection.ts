@@ -8,7 +8,10 @@ import { sumBy } from '../numbers';
 import { normalizeLabel } from '../readSummaryRow';
 import { hasConfirmedProduct, type PaperRow } from './classifyRows';
 
-export interface ItemSection {
+/** The totals block repeats the items' tax and discount marks in brackets. */
+const LEGEND_MARK = /^\([*#x]?\)/;
+
+interface ItemSection {
   startIndex: number;
   /** Exclusive. The totals block starts here. */
   endIndex: number;
@@ -47,6 +50,10 @@ function isTotalsRow(row: PaperRow): boolean {
     // A lone tax mark is not a row of the totals block.
     (row.role !== 'taxBase' || row.line.text.length > 4)
   );
+}
+
+function isLegendRow({ line, columns }: PaperRow): boolean {
+  return columns?.columnCount === 1 && LEGEND_MARK.test(line.text);
 }
 
 /** False for a department's subtotal, which more items follow. */
@@ -113,12 +120,9 @@ function createSummaryDiscountTest(
   return ({ line, columns }) => {
     const label = normalizeLabel(line.text);
     if (GENERIC_DISCOUNT.test(label)) {
-      const hasLegendMark = line.text.startsWith('(');
       return (
         !isGenericLabelPerItem &&
-        (totalsRows.length > 0 ||
-          hasLegendMark ||
-          columns?.amount === itemDiscountSum)
+        (totalsRows.length > 0 || columns?.amount === itemDiscountSum)
       );
     }
     return (
@@ -134,8 +138,13 @@ function createSummaryDiscountTest(
 export function findItemSection(rows: readonly PaperRow[]): ItemSection {
   const [firstAnchorIndex, lastAnchorIndex] = findAnchorIndexes(rows);
   const startIndex = findStartIndex(rows, firstAnchorIndex);
+  const hasUnitPrices = rows.some(hasConfirmedProduct);
   let totalsIndex = lastAnchorIndex;
-  while (totalsIndex < rows.length && !startsTotals(rows, totalsIndex)) {
+  while (
+    totalsIndex < rows.length &&
+    !startsTotals(rows, totalsIndex) &&
+    !(hasUnitPrices && isLegendRow(rows[totalsIndex]))
+  ) {
     totalsIndex++;
   }
   let discountIndex = totalsIndex;

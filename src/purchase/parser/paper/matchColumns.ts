@@ -9,7 +9,7 @@ const MAX_UNCONFIRMED_QUANTITY = 50;
 const MIN_PRICE = 10;
 
 /** A row's numbers from right to left. The first is the amount. */
-export type Tokens = readonly [NumberToken, ...(NumberToken | undefined)[]];
+type Tokens = readonly [NumberToken, ...(NumberToken | undefined)[]];
 
 /** How a row's last numbers map to columns. */
 export interface Match {

@@ -5,6 +5,11 @@ import { matchColumns, type Match } from './matchColumns';
 /** Letters and digits that are tolerated between columns and after the last. */
 const MAX_STRAY_LENGTH = 2;
 const MAX_COLUMN_COUNT = 5;
+/** An amount and a unit price whose thousands separator is read as a space. */
+const SPLIT_AMOUNTS = [
+  /( -?\d{1,3}) (?=\d{3}\D*$)/,
+  /((?:^| )\d{1,3}) (?=\d{3} .*\d{3})/,
+];
 
 export interface Columns extends Match {
   /** The text before the first column. */
@@ -32,14 +37,7 @@ function readTrailingTokens(text: string): NumberToken[] {
   return endIndex === -1 ? tokens : tokens.slice(0, endIndex);
 }
 
-/**
- * Reads the unit price, quantity and amount at the end of a row. Returns null
- * when the row does not end in an amount. `hasUnitPrices` describes the table.
- */
-export function readColumns(
-  text: string,
-  hasUnitPrices: boolean,
-): Columns | null {
+function matchRow(text: string, hasUnitPrices: boolean): Columns | null {
   const [last, ...rest] = readTrailingTokens(text);
   const match = last && matchColumns([last, ...rest], text, hasUnitPrices);
   if (!match) {
@@ -52,4 +50,26 @@ export function readColumns(
       token => token.isNegative && token.value === match.quantity,
     ),
   };
+}
+
+/**
+ * Reads the unit price, quantity and amount at the end of a row. Returns null
+ * when the row does not end in an amount. `hasUnitPrices` describes the table.
+ */
+export function readColumns(
+  text: string,
+  hasUnitPrices: boolean,
+): Columns | null {
+  const columns = matchRow(text, hasUnitPrices);
+  if (columns?.confidence === 'confirmed') {
+    return columns;
+  }
+  const joinedColumns = SPLIT_AMOUNTS.filter(pattern => pattern.test(text))
+    .map(pattern => matchRow(text.replace(pattern, '$1,'), hasUnitPrices))
+    .find(
+      joined =>
+        joined?.confidence === 'confirmed' &&
+        (joined.quantity === 1 || text.includes(` ${joined.quantity} `)),
+    );
+  return joinedColumns ?? columns;
 }

@@ -8,6 +8,7 @@ import {
 } from './classifyRows';
 import { createRowEntry, type RowContext } from './createRowEntry';
 import { isDiscountRow } from './findItemSection';
+import { joinWrappedNames } from './joinWrappedNames';
 import type { Columns } from './readColumns';
 
 const ROW_NUMBER = /(?:^| )0\d{1,2}(?![\d,]|[\d,. ]+$)/;
@@ -23,7 +24,9 @@ export function createRowContext(rows: readonly PaperRow[]): RowContext {
     itemColumns.filter(predicate).length * 2 > itemColumns.length;
   return {
     hasNameRows: isTypical(columns => !containsName(columns.label)),
-    isTable: isTypical(columns => columns.columnCount > 1),
+    isTable:
+      isTypical(columns => columns.columnCount > 1) ||
+      rows.filter(hasConfirmedProduct).length > 1,
     hasGroupedAmounts: isTypical(
       columns => columns.amountToken.format === 'grouped',
     ),
@@ -123,9 +126,12 @@ export function readItemRows(
   sectionRows: readonly PaperRow[],
   context: RowContext,
 ): Omit<Page, 'summaryRows'> {
-  const rows = sectionRows.filter(
+  const contentRows = sectionRows.filter(
     row => row.type === 'priced' || row.type === 'text' || isDiscountRow(row),
   );
+  const rows = context.hasNameRows
+    ? contentRows
+    : joinWrappedNames(contentRows);
 
   const entries: Entry[] = [];
   let pendingName = '';
@@ -145,7 +151,8 @@ export function readItemRows(
       voidHeading = '';
       return;
     }
-    const gift = isNumbersRow(next, '') ? null : readGift(row);
+    const gift =
+      context.hasNameRows && isNumbersRow(next, '') ? null : readGift(row);
     const voidWord = VOID_WORDS.exec(line.text)?.[0];
     if (gift) {
       entries.push(

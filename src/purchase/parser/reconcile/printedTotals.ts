@@ -36,7 +36,7 @@ export function sumItemDiscounts({ entries }: Bill): number {
  * Returns the running sums of the payments, less any change. Every sum is a
  * candidate, because a card slip repeats the payments above it.
  */
-export function listTenderedSums(bill: Bill): SummaryRow[] {
+function listTenderedSums(bill: Bill): SummaryRow[] {
   const change = selectRows(bill, 'change')[0]?.amount ?? 0;
   return selectRows(bill, 'tender')
     .map((row, index, rows) => ({

@@ -113,7 +113,8 @@ function findUnmatchedTotal(bill: Bill): number | null {
 /**
  * Returns the amount paid when no settlement explains it. `derivedTotal` is an
  * amount on which the entries and another row agree. It replaces the printed
- * amount only when the payments or the tax rows show that it is misread.
+ * amount only when that lost digits, or when the payments or the tax rows show
+ * that it is misread.
  */
 function choosePaidTotal(bill: Bill, derivedTotal: number): number {
   const minTotal = calculateMinTotal(bill);
@@ -127,7 +128,8 @@ function choosePaidTotal(bill: Bill, derivedTotal: number): number {
       (paidRow.role === 'subtotal' &&
         selectRows(bill, 'subtotal').length === 1 &&
         differsByOneDigit(paidRow.amount, derivedTotal)));
-  return isMisread ? derivedTotal : paidRow.amount;
+  const hasLostDigits = String(derivedTotal).includes(String(paidRow.amount));
+  return isMisread || hasLostDigits ? derivedTotal : paidRow.amount;
 }
 
 /**

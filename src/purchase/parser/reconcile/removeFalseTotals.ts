@@ -5,7 +5,7 @@ import {
   type SummaryRow,
 } from '../entries';
 import { calculateMedian, sumBy } from '../numbers';
-import { isDeduction, sumAmounts } from './printedTotals';
+import { isDeduction, sumItemDiscounts } from './printedTotals';
 
 /** A total below this share of the items has lost digits. */
 const MIN_TOTAL_RATIO = 0.2;
@@ -14,16 +14,19 @@ const MIN_TOTAL_RATIO = 0.2;
  * Returns the lowest plausible total. It uses the median item, so that one
  * misread item cannot discredit a correct total.
  */
-export function calculateMinTotal({ entries, summaryRows }: Bill): number {
-  const amounts = entries.map(getSignedAmount);
-  const itemAmounts = amounts.filter(amount => amount > 0);
-  if (itemAmounts.length < 2) {
+export function calculateMinTotal(bill: Bill): number {
+  const items = bill.entries.filter(entry => getSignedAmount(entry) > 0);
+  if (items.length === 1 && items[0].confidence !== 'confirmed') {
     return 0;
   }
+  // The totals block can repeat a deduction.
+  const deductions = new Set([
+    sumItemDiscounts(bill),
+    ...bill.summaryRows.filter(isDeduction).map(row => row.amount),
+  ]);
   const estimatedTotal =
-    calculateMedian(itemAmounts) * itemAmounts.length +
-    sumBy(amounts, amount => Math.min(0, amount)) -
-    sumAmounts(summaryRows.filter(isDeduction));
+    calculateMedian(items.map(item => item.amount)) * items.length -
+    sumBy(Array.from(deductions), amount => amount);
   return MIN_TOTAL_RATIO * estimatedTotal;
 }
 

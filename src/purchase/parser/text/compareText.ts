@@ -19,6 +19,11 @@ export function removeSpaces(text: string): string {
   return text.split(' ').join('');
 }
 
+/** Returns the width of `text` in Latin characters. */
+export function getDisplayWidth(text: string): number {
+  return text.length + text.replace(/[^가-힣]/g, '').length;
+}
+
 /** Compares two UTF-16 code units. Unequal non-syllables differ in all 3 jamo. */
 export function countJamoDifferences(first: number, second: number): number {
   if (first === second) {

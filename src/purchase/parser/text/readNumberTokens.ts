@@ -7,7 +7,7 @@ import { MAX_AMOUNT } from '../../../limits';
  * - `weight`: `value` is in grams.
  * - `code`: too long for an amount, or zero-padded.
  */
-export type NumberFormat = 'grouped' | 'plain' | 'count' | 'weight' | 'code';
+type NumberFormat = 'grouped' | 'plain' | 'count' | 'weight' | 'code';
 
 export interface NumberToken {
   format: NumberFormat;
@@ -68,6 +68,9 @@ function parseDigits(text: string, hasCurrency: boolean): NumberValue | null {
   const digits = replaceLookalikes(text).replace(/[,.']+/g, ',');
   if (GROUPED_DIGITS.test(digits)) {
     return createValue('grouped', digits, true);
+  }
+  if (/^[1-9]\d0$/.test(digits)) {
+    return createValue('plain', digits, true);
   }
   // The last digit is a misread `원` or the next column's quantity.
   if (GROUPED_DIGITS.test(digits.slice(0, -1))) {
