@@ -20,11 +20,13 @@ const NUMBER_REPLACEMENTS: readonly Replacement[] = [
   [/[-=_.]{4,}|_{2,}/g, ' '],
   // The last group of a masked card number, which is not a negative amount.
   [/\*{3} ?- ?\d{4}\b/g, '***-****'],
+  // `14: 23: 05`.
+  [/(\b[0-2]?\d): ?([0-5]\d): ?(?=[0-5]\d(?![\d,.]))/g, '$1:$2:'],
   // A misread `원`.
   [/(\d{3})[와-왼운-윈권](?=\)?$| )/g, '$1원'],
   // `12, 300` and `12 ,300`.
   [
-    /((?:^|[^\d,.])[1-9]\d{0,2})(?:[,.] | , ?)(\d{3})(?=1?(?:$|[ 원*#T)-]))/g,
+    /((?:^|[^\d,.])[1-9]\d{0,2})(?:[,.] | , ?)(\d{3})(?=1?(?:$|[ 원*#Tg)-]))/g,
     '$1,$2',
   ],
   // A barcode or an amount that is joined to the next amount.

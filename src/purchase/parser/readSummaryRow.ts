@@ -5,6 +5,7 @@ import {
   ROLE_PATTERNS,
   SUMMARY_PHRASES,
   SUMMARY_WORD,
+  TENDER_SUFFIX,
 } from './keywords/summaryKeywords';
 import {
   countJamoDifferences,
@@ -17,6 +18,9 @@ import {
   type NumberToken,
 } from './text/readNumberTokens';
 import { trimName } from './text/trimName';
+
+/** A number and its unit, as in `쌀 2인`. The unit is not a label's last syllable. */
+const COUNT_ENDING = /\d[가-힣][^가-힣]*$/;
 
 /** Allows one misread jamo per two syllables. */
 function endsWithLabel(letters: string, label: string): boolean {
@@ -51,7 +55,9 @@ export function normalizeLabel(text: string): string {
   }
   // After any other word, the ending belongs to a name, as in `견과 혼합 1개`.
   const prefix = letters.slice(0, -label.length);
-  return hasOnlySummaryWords(prefix.slice(-2)) ? prefix + label : letters;
+  return hasOnlySummaryWords(prefix.slice(-2)) && !COUNT_ENDING.test(text)
+    ? prefix + label
+    : letters;
 }
 
 /** Returns `unknown` for text that could be a product name. */
@@ -66,10 +72,10 @@ export function classifyLabel(text: string): SummaryRole {
   return ROLE_PATTERNS.find(rule => rule[1].test(label))?.[0] ?? 'unknown';
 }
 
-/** Below the items, a label that names any card is a payment. */
+/** Below the items, a label that names any card or wallet is a payment. */
 function classifySummaryLabel(label: string): SummaryRole {
   const role = classifyLabel(label);
-  return role === 'unknown' && extractLetters(label).endsWith('카드')
+  return role === 'unknown' && TENDER_SUFFIX.test(extractLetters(label))
     ? 'tender'
     : role;
 }
@@ -103,9 +109,10 @@ function findAmountToken(text: string): NumberToken | undefined {
   return run.filter(({ format }) => format === 'grouped').pop() ?? run.pop();
 }
 
-/** Returns the letters before the first amount that follows a label. */
+/** Returns the text before the first amount that follows a label, or else `text`. */
 export function findLabel(text: string): string {
-  return extractLetters(text.slice(0, findAmountToken(text)?.startIndex));
+  const label = text.slice(0, findAmountToken(text)?.startIndex);
+  return /[가-힣a-zA-Z]/.test(label) ? label : text;
 }
 
 /** Reads `label amount`. Returns null when the line has no amount. */

@@ -138,9 +138,57 @@ describe('order screen decoys and variants', () => {
         500원 6,900원 1개
         결제금액 9,880원`,
       items: `
-        고소한 검은콩 두유 1L 국산콩 = 2980
+        고소한 검은콩 두유 1L = 2980
         초코 시리얼 600g = 6900 ?`,
       paidTotal: 9880,
+    },
+    {
+      title: 'a top edge that leaves only the size of a name',
+      text: `
+        g, 1개
+        2,700 원 · 1개
+        배송 · 주문 관리
+        근대, 200g, 1개
+        1,900 원 · 1개`,
+      items: '근대, 200g, 1개 = 1900',
+    },
+    {
+      title: 'a subtotal below each seller',
+      text: `
+        장바구니
+        햇밤 1kg
+        9,000원
+        상품금액 9,000원
+        건표고 100g
+        7,400원
+        상품금액 7,400원`,
+      items: `
+        햇밤 1kg = 9000
+        건표고 100g = 7400`,
+    },
+    {
+      title: 'an unknown wallet in a payment section above the items',
+      text: `
+        주문상세
+        배송비 0원
+        가람페이 25,000원
+        배송완료
+        햇밤 1kg
+        9,000원 1개`,
+      items: '햇밤 1kg = 9000',
+    },
+    {
+      title: 'tabs, a delivery choice and adverts around a cart',
+      text: `
+        일반구매(1) 자주산상품
+        빠른배달 20~30분 1,500원
+        당일배송 1 택배배송 0
+        무농약햇밤 1kg
+        9,000원
+        자주 구매한 상품
+        건표고 100g
+        7,400원`,
+      items: '무농약햇밤 1kg = 9000',
     },
   ]);
 });

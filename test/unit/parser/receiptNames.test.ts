@@ -193,5 +193,44 @@ describe('names and amount formats', () => {
         kimchi = 3333 ?
         rice = 4400`,
     },
+    {
+      title: 'names that end like a wallet or start like a void',
+      text: `
+        녹차 크레페이 1 3,000
+        유부주머니 1 4,000
+        정정당당 두부 1 2,000
+        판매계 9,000
+        가람페이 9,000`,
+      items: `
+        녹차 크레페이 = 3000
+        유부주머니 = 4000
+        정정당당 두부 = 2000`,
+      paidTotal: 9000,
+    },
+    {
+      title: 'a unit column and damaged weights',
+      text: `
+        깐마늘 1kg EA 2 8,000 16,000
+        잡뼈 l,500g 400 6,000
+        사골 900 1, 200g 10,800`,
+      items: `
+        깐마늘 1kg = 16000 x2
+        잡뼈 = 6000
+        사골 = 10800`,
+    },
+    {
+      title:
+        'a point mark before a digit, a trace number, and a name like an address',
+      text: `
+        매출일 2026-04-09 11: 05: 40
+        001 P1등급 사태
+        이력:002000000001
+        200011 9,000 1 9,000
+        002 펩시 제로 500
+        200012 1,500 1 1,500`,
+      items: `
+        1등급 사태 = 9000
+        펩시 제로 500 = 1500`,
+    },
   ]);
 });

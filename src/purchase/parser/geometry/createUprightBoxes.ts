@@ -119,7 +119,7 @@ function scoreInversion(boxes: readonly TextBox[]): number {
   // An order screen prints its prices, followed by `원`, on the left.
   const isReceipt =
     amountBoxes.length >
-    2 * boxes.filter(box => box.text.startsWith('원')).length + 1;
+    2 * boxes.filter(box => /(?:^|\d)원/.test(box.text)).length + 1;
   return isReceipt
     ? orderScore + 1.5 * Math.sign(getMeanX(boxes) - getMeanX(amountBoxes))
     : orderScore;

@@ -31,7 +31,7 @@ export const DISCOUNT_WORDS = createPattern(`
 `);
 
 export const VOID_WORDS =
-  /[[(<]?(?:(?:지정|직전|상품|판매)? ?(?:취 ?소|반품|정정)|\bvoid(?:ed)?\b|\bcancel(?:l?ed)?\b)[\])>]?/i;
+  /[[(<]?(?:(?:지정|직전|상품|판매)? ?(?:취 ?소|반품|정정(?![가-힣]))|\bvoid(?:ed)?\b|\bcancel(?:l?ed)?\b)[\])>]?/i;
 
 /** The start of a row that modifies the menu item above it. */
 export const OPTION_MARK = /^[-+>▶▷►→└↳]/;
@@ -45,7 +45,7 @@ export const DETAIL_LABEL =
 
 /** A row that gives an attribute of the product above it. */
 export const ATTRIBUTE_LABEL =
-  /^[^가-힣\d]*(?:원산지|생산[자지]|도축장|(?:유통|소비)기한)(?![가-힣])/;
+  /^[^가-힣\d]*(?:원산지|생산[자지]|도축장|이력|개체|등급(?= ?:)|(?:유통|소비)기한)(?![가-힣])/;
 
 /** Words that may share a row with the numbers of the name above. */
 export const DETAIL_WORDS =

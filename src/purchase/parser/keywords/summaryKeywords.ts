@@ -22,13 +22,21 @@ export const SUMMARY_WORD = new RegExp(
   `),
 );
 
+const WALLET_BRANDS = joinKeywords(`
+  삼성 애플 카카오 네이버 토스 쿠팡? 배민 컬리 마트 스마일 제로 서울 페이 결제 카드
+  ^[쓱엘티] ^[a-z]+
+`);
+
 /** A label that contains one of these is not a product name. */
 export const SUMMARY_PHRASES = createPattern(`
   합계$ ^합계 소계$ 총액 금액 물품가 부가세 공급가 구매액 [과면]세물품 거스름
-  신용카드 체크카드 카드결제 일시불 결제$ 페이$ pay$ 머니$ 상품권$ 포인트$
+  신용카드 체크카드 카드결제 일시불 결제$ pay$ 상품권$ 포인트$
   포인트사용 적립금 할인$ 할인액 에누리 쿠폰$ 절사 ^dc$ cpn irc$ discount 계좌이체
-  ^[합함][계게]$ ^일인$
+  ^[합함][계게]$ ^일인$ ${WALLET_BRANDS}(?:페이|머니)$
 `);
+
+/** Ends a means of payment below the items, but can end a name, as in `유부주머니`. */
+export const TENDER_SUFFIX = /(?:카드|페이|머니)$/;
 
 /** What OCR leaves of an unreadable label in the totals block. */
 export const LABEL_REMNANT =
@@ -36,7 +44,7 @@ export const LABEL_REMNANT =
 
 /** Also recognized with a few misread letters. A label precedes its own suffixes. */
 export const COMMON_LABELS = `
-  총합계 합계금액 판매합계 매출합계 총구매액 구매금액 상품금액 주문금액 총결제금액
+  총합계 합계금액 판매합계 매출합계 총구매액 구매금액 상품금액 상품가격 주문금액 총결제금액
   결제금액 결제대상금액 받을금액 받은금액 내실금액 청구금액 부가세 과세물품
   면세물품 부가세과세물품가액 부가세면세물품가액 과세물품가액 면세물품가액 과세합계
   면세합계 신용카드 신용카드지불 신용액 카드결제 거스름돈 할인금액 할인총금액
@@ -78,7 +86,7 @@ export const ROLE_PATTERNS: readonly (readonly [SummaryRole, RegExp])[] = [
   ['tender', /결제$|지불/],
   [
     'subtotal',
-    /[합소총]계|총금?액|^[합계]$|^.[계게]$|(?:판매|구매|구입|매출|주문|거래|상품)총?(?:금?액|가격)|total/,
+    /[합소총]계|총금?액|^[합계]$|^.[계게]$|(?:판매|구매|구입|매출|주문|거래|상품)총?(?:금?액|가격|계$)|total/,
   ],
   ['other', /금액/],
 ];

@@ -1,4 +1,3 @@
-import { MAX_AMOUNT } from '../../../limits';
 import type { Line } from '../entries';
 import {
   ACTIVE_STATUS,
@@ -6,17 +5,21 @@ import {
   CANCELLED_STATUS,
   INLINE_DECOYS,
   NOTICE,
+  OFFER_PREFIX,
   OFFER_SUFFIX,
-  OPTION_PREFIX,
-  PRICE_LABELS,
+  OPTION_ROW,
+  PACKAGE_SIZE,
+  PROMOTION_BADGE,
   SCREEN_CONTROLS,
   SOLD_OUT,
+  TRAILING_CONTROLS,
 } from '../keywords/orderKeywords';
 import { ADDRESS } from '../keywords/receiptKeywords';
 import { FEE_LABEL } from '../keywords/summaryKeywords';
 import { classifyLabel, normalizeLabel } from '../readSummaryRow';
 import { extractLetters, removeSpaces } from '../text/compareText';
 import { replaceLookalikes } from '../text/readNumberTokens';
+import { splitPrices, type PriceParts } from './splitPrices';
 
 /**
  * - `price`: has a price, and perhaps a name before it.
@@ -49,69 +52,37 @@ export interface OrderLine {
   cancellation: Cancellation | null;
   /** True when the price may be part of a name or of an option row. */
   mayBeName: boolean;
+  /** True when an unreadable amount precedes `prices`, which may be struck through. */
+  hasUnreadPrice: boolean;
 }
 
-/** A price that is not closed by a bracket, which marks an option row's price. */
-const PRICE =
-  /(?:^|[^\d,.(])(?:(\d{1,3}(?:[,.]\d{3})+|\d+) ?원(?![가-힣)])|₩ ?(\d[\d,]*)|(\d{1,3}(?:,\d{3})+)1?(?=$| (?!원|k?g|m[lLg])))/g;
 const PRICE_WITH_LOOKALIKES =
   /\b[\dlILSB][\dlIOoDSB]{0,2}[,.][\dlIOoDSB]{3}(?= ?원)/g;
-/** `2개`, or a number whose `개` is lost or misread. */
-const QUANTITY_AFTER_PRICE =
-  /(?:^|[^\d,.])(\d{1,3}) ?개(?!입)|^[^\d가-힣]*(\d{1,2})(?:$|[ 가-깋])/;
-const QUANTITY_BEFORE_PRICE =
-  /(?:수량 ?:? ?(\d{1,3}) ?개?|(?:^| )[x×] ?(\d{1,2})개?|(?:^|[ /|·])(\d{1,3}) ?개|(?:^|- ?)(\d{1,2}) ?\+)[ /|·]*$/i;
-const QUANTITY_LINE =
-  /^(?:(?:주문 ?)?(?:수량|qty) ?:? ?(\d{1,3}) ?개?|[x×] ?(\d{1,2})|(\d{1,3}) ?개|- ?(\d{1,2}) ?\+)$/i;
+/** A seller's tag before a name, as in `[내일도착] 사골곰탕`. */
+const NAME_TAG = /^\[[^\]]*\](?= ?[가-힣][가-힣 ]{3})/;
+/** What remains of a price that OCR damaged. */
+const PRICE_REMNANT = /\d ?원(?![가-힣)])/;
 
-function getCapturedNumber(match: RegExpExecArray | null): number | null {
-  const digits = match?.slice(1).find(group => group !== undefined);
-  return digits === undefined ? null : Number(digits.replace(/\D/g, ''));
+/** True when the line's amount is a condition, a benefit or a surcharge instead of a price. */
+function isOffer({
+  text,
+  prices,
+  quantity,
+  prefix,
+  suffix,
+}: PriceParts): boolean {
+  const isItemRow = prices.length > 1 && quantity !== null;
+  return (
+    prices.length > 0 &&
+    !isItemRow &&
+    (OFFER_SUFFIX.test(suffix) ||
+      OFFER_PREFIX.test(prefix) ||
+      /[가-힣] ?\(?\+$/.test(text))
+  );
 }
 
-interface PriceParts extends Pick<OrderLine, 'text' | 'prices' | 'quantity'> {
-  /** The text before the first price. */
-  prefix: string;
-  /** The text after the first price, without other prices. */
-  suffix: string;
-}
-
-function splitPrices(text: string): PriceParts {
-  const prices: number[] = [];
-  let prefix = text;
-  let suffixIndex = text.length;
-  PRICE.lastIndex = 0;
-  for (let match = PRICE.exec(text); match; match = PRICE.exec(text)) {
-    const price = getCapturedNumber(match) ?? 0;
-    if (price <= MAX_AMOUNT) {
-      if (prices.length === 0) {
-        prefix = text.slice(0, match.index + match[0].search(/[\d₩]/));
-        suffixIndex = PRICE.lastIndex;
-      }
-      prices.push(price);
-    }
-  }
-  const suffix = text.slice(suffixIndex).replace(PRICE, '');
-  const pattern = prices.length > 0 ? QUANTITY_BEFORE_PRICE : QUANTITY_LINE;
-  const trailingQuantity = getCapturedNumber(QUANTITY_AFTER_PRICE.exec(suffix));
-  const quantity = trailingQuantity ?? getCapturedNumber(pattern.exec(prefix));
-  const name = trailingQuantity === null ? prefix.replace(pattern, '') : prefix;
-  return {
-    text: name
-      .replace(PRICE_LABELS, '')
-      .replace(/(?:^| )\d{1,2}% ?$/, '')
-      .trim(),
-    prices,
-    quantity: quantity || null,
-    prefix,
-    suffix,
-  };
-}
-
-function classifyText(
-  fullText: string,
-  { text, prices, quantity, prefix, suffix }: PriceParts,
-): OrderLineType {
+function classifyText(fullText: string, parts: PriceParts): OrderLineType {
+  const { text, prices, quantity, prefix, suffix } = parts;
   const letters = extractLetters(text);
   const hasPrice = prices.length > 0;
   if (
@@ -122,13 +93,22 @@ function classifyText(
   ) {
     return 'labelled';
   }
+  if (isOffer(parts)) {
+    return 'control';
+  }
   // Buttons and a status may share the row of a price.
-  if (hasPrice && letters === '' && !OFFER_SUFFIX.test(suffix)) {
+  if (hasPrice && letters === '') {
     return 'price';
   }
-  const hasStatusColumn =
-    ACTIVE_STATUS.test(removeSpaces(suffix)) && !OFFER_SUFFIX.test(suffix);
-  const compactText = removeSpaces(hasStatusColumn ? prefix : fullText);
+  // `5G` beside the clock is not a weight.
+  if (!hasPrice && PACKAGE_SIZE.test(text) && !/\d:\d\d/.test(text)) {
+    return 'text';
+  }
+  const hasControlColumn =
+    ACTIVE_STATUS.test(removeSpaces(suffix)) || TRAILING_CONTROLS.test(suffix);
+  const compactText = removeSpaces(
+    (hasControlColumn ? prefix : fullText).replace(NAME_TAG, ''),
+  );
   if (ACTIVE_STATUS.test(compactText)) {
     return 'status';
   }
@@ -142,9 +122,31 @@ function classifyText(
     return hasPrice ? 'control' : 'notice';
   }
   if (hasPrice) {
-    return letters === '' ? 'control' : 'price';
+    return 'price';
   }
   return letters === '' && !/\d\)/.test(text) ? 'detail' : 'text';
+}
+
+/** Splits and classifies `fullText`, without any buttons to the right of a name. */
+function readParts(fullText: string): [PriceParts, OrderLineType] {
+  const parts = splitPrices(fullText);
+  if (parts.prices.length === 0 && TRAILING_CONTROLS.test(fullText)) {
+    const leftText = fullText.replace(TRAILING_CONTROLS, '');
+    const leftParts = splitPrices(leftText);
+    const leftType = classifyText(leftText, leftParts);
+    if (
+      leftParts.quantity !== null ||
+      (leftType === 'text' && /[가-힣].*\d[가-힣a-z]/i.test(leftText))
+    ) {
+      return [leftParts, leftType];
+    }
+  }
+  const type = classifyText(fullText, parts);
+  return (type === 'text' || type === 'price') &&
+    parts.quantity === null &&
+    PROMOTION_BADGE.test(extractLetters(parts.text))
+    ? [{ ...parts, text: '' }, type === 'text' ? 'detail' : type]
+    : [parts, type];
 }
 
 export function classifyOrderLine(line: Line): OrderLine {
@@ -160,16 +162,29 @@ export function classifyOrderLine(line: Line): OrderLine {
     .replace(SOLD_OUT, '')
     .replace(INLINE_DECOYS, '')
     .trim();
-  const parts = splitPrices(fullText);
-  const isButton = parts.prices.length === 0 && line.text.endsWith('담기');
-  const type = isButton ? 'control' : classifyText(fullText, parts);
-  const { text, prices, quantity, suffix } = parts;
+  const [{ text, prices, quantity, suffix }, textType] = readParts(fullText);
+  const isButton =
+    prices.length === 0 &&
+    line.text.endsWith('담기') &&
+    !/골라 ?담기$/.test(text) &&
+    !PACKAGE_SIZE.test(text);
+  const type = isButton ? 'control' : textType;
   const mayBeName =
     type === 'price' &&
     quantity === null &&
     (extractLetters(suffix).length > 1 ||
-      (text !== '-' && OPTION_PREFIX.test(text))) &&
+      (text !== '-' && OPTION_ROW.test(text))) &&
     !SCREEN_CONTROLS.test(removeSpaces(suffix));
+  const hasUnreadPrice = PRICE_REMNANT.test(text);
 
-  return { line, type, text, prices, quantity, cancellation, mayBeName };
+  return {
+    line,
+    type,
+    text,
+    prices,
+    quantity,
+    cancellation,
+    mayBeName,
+    hasUnreadPrice,
+  };
 }

@@ -1,4 +1,5 @@
 import type { Line } from '../entries';
+import { TENDER_SUFFIX } from '../keywords/summaryKeywords';
 import { classifyLabel } from '../readSummaryRow';
 import { extractLetters } from '../text/compareText';
 import { classifyOrderLine, type OrderLine } from './classifyOrderLine';
@@ -30,7 +31,7 @@ function joinSplitLabels(lines: readonly OrderLine[]): OrderLine[] {
       return;
     }
     const isPromotionBadge =
-      result[lastIndex - 1]?.type === 'text' &&
+      (result[lastIndex - 1]?.type === 'text' || current.quantity !== null) &&
       current.text === '' &&
       classifyLabel(label.text) === 'discount';
     const text = `${label.line.text} ${current.line.text}`;
@@ -41,17 +42,58 @@ function joinSplitLabels(lines: readonly OrderLine[]): OrderLine[] {
   return result;
 }
 
-/** True for `상품금액 3,000원` directly below a name and its quantity. */
+function isQuantityLine(line: OrderLine | undefined): boolean {
+  return line?.type === 'detail' && line.quantity !== null;
+}
+
+/** True for `상품금액 3,000원` below a name and next to its quantity. */
 function isLabelledPrice(lines: readonly OrderLine[], index: number): boolean {
   const { type, text, prices } = lines[index];
-  const previous = lines[index - 1];
+  const nameIndex = index - (isQuantityLine(lines[index - 1]) ? 2 : 1);
   return (
     type === 'labelled' &&
     prices.length > 0 &&
-    previous?.type === 'detail' &&
-    previous.quantity !== null &&
-    lines[index - 2]?.type === 'text' &&
+    lines[nameIndex]?.type === 'text' &&
+    (nameIndex === index - 2 || isQuantityLine(lines[index + 1])) &&
     ['subtotal', 'paid'].includes(classifyLabel(text))
+  );
+}
+
+/** Reads a card or a wallet of any name as a payment, below a row of the totals. */
+function classifyTender(
+  line: OrderLine,
+  index: number,
+  lines: readonly OrderLine[],
+): OrderLine {
+  const isTender =
+    hasInlineName(line) &&
+    line.quantity === null &&
+    lines[index - 1]?.type === 'labelled' &&
+    TENDER_SUFFIX.test(extractLetters(line.text));
+  return isTender ? { ...line, type: 'labelled' } : line;
+}
+
+/** Makes a separator of a subtotal whose label repeats for each seller. */
+function removeSellerSubtotals(lines: readonly OrderLine[]): OrderLine[] {
+  const subtotals = lines.filter(
+    ({ type, text, prices }) =>
+      type === 'labelled' &&
+      prices.length > 0 &&
+      classifyLabel(text) === 'subtotal',
+  );
+  const sumsByLabel = new Map<string, number>();
+  subtotals.forEach(({ text, prices }) =>
+    sumsByLabel.set(text, (sumsByLabel.get(text) ?? 0) + prices[0]),
+  );
+  // The order's subtotal is the only one, or equals the sum of the others.
+  const sellerSubtotals = new Set(
+    subtotals.filter(
+      ({ text, prices }) =>
+        ![prices[0], 2 * prices[0]].includes(sumsByLabel.get(text) ?? 0),
+    ),
+  );
+  return lines.map(line =>
+    sellerSubtotals.has(line) ? { ...line, type: 'control' } : line,
   );
 }
 
@@ -110,24 +152,45 @@ function readQuantityColumn(lines: readonly OrderLine[]): OrderLine[] {
   );
 }
 
+/** Corrects the type of a line that is a name or a price only in its context. */
+function classifyByNeighbors(
+  line: OrderLine,
+  index: number,
+  lines: readonly OrderLine[],
+): OrderLine {
+  if (isLabelledPrice(lines, index)) {
+    return { ...line, type: 'price', text: '' };
+  }
+  const isAbovePrice = isBarePrice(lines[index + 1]);
+  const endsWrappedName =
+    isQuantityLine(line) &&
+    lines[index - 1]?.type === 'text' &&
+    lines[index - 1].text.endsWith(',');
+  if (endsWrappedName || (line.mayBeName && isAbovePrice)) {
+    return {
+      ...line,
+      type: 'text',
+      text: line.line.text,
+      prices: [],
+      quantity: null,
+    };
+  }
+  if (line.type !== 'notice') {
+    return line;
+  }
+  const previous = lines[index - (lines[index - 1]?.type === 'detail' ? 2 : 1)];
+  const isName = isAbovePrice && previous?.type !== 'text';
+  return { ...line, type: isName ? 'text' : 'control' };
+}
+
 /** Classifies each line alone, then corrects the types that depend on neighbours. */
 export function classifyOrderLines(lines: readonly Line[]): OrderLine[] {
-  const joinedLines = joinSplitLabels(lines.map(classifyOrderLine));
-  return movePricesBelowNames(readQuantityColumn(joinedLines)).map(
-    (line, index, allLines) => {
-      if (isLabelledPrice(allLines, index)) {
-        return { ...line, type: 'price', text: '' };
-      }
-      if (line.mayBeName && isBarePrice(allLines[index + 1])) {
-        return { ...line, type: 'text', text: line.line.text, prices: [] };
-      }
-      if (line.type !== 'notice') {
-        return line;
-      }
-      const isName =
-        isBarePrice(allLines[index + 1]) &&
-        allLines[index - 1]?.type !== 'text';
-      return { ...line, type: isName ? 'text' : 'control' };
-    },
+  const joinedLines = joinSplitLabels(lines.map(classifyOrderLine)).map(
+    classifyTender,
+  );
+  return removeSellerSubtotals(
+    movePricesBelowNames(readQuantityColumn(joinedLines)).map(
+      classifyByNeighbors,
+    ),
   );
 }

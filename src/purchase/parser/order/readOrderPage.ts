@@ -9,7 +9,7 @@ import {
 import { STORAGE_BADGE } from '../keywords/orderKeywords';
 import { removeSpaces } from '../text/compareText';
 import { readNumberTokens } from '../text/readNumberTokens';
-import { classifyOrderLines } from './classifyOrderLines';
+import { classifyOrderLines, hasInlineName } from './classifyOrderLines';
 import { groupOrderLines, type ItemBlock } from './groupOrderLines';
 import { selectItemName } from './selectItemName';
 
@@ -25,7 +25,10 @@ const BADGE_ONLY = /^(?:\d+[가-힣]{1,2}|D-\d+)$/;
 const MAX_LIST_PRICE_RATIO = 3;
 
 function getBlockName(block: ItemBlock): string {
-  return selectItemName(block.textLines.map(line => line.text));
+  return selectItemName(
+    block.textLines.map(line => line.text),
+    block.textLines.some(hasInlineName),
+  );
 }
 
 /** Reads `name 2개` as two units when an option row prints the unit price. */
@@ -65,6 +68,9 @@ function readPrice(block: ItemBlock, priceBasis: PriceBasis): Entry | null {
     name: getBlockName(block),
     amount: price,
     quantity,
+    confidence: priceLines.some(line => line.hasUnreadPrice)
+      ? 'doubtful'
+      : 'unchecked',
   });
   // A discount this deep is more likely a misread or an unrelated amount.
   const otherPrice = prices.find(
@@ -106,7 +112,7 @@ function readPrice(block: ItemBlock, priceBasis: PriceBasis): Entry | null {
   }
   const isLinePrice = priceBasis === 'line' || optionPrice === price;
   return addAlternative(
-    { ...entry, confidence: isLinePrice ? 'unchecked' : 'doubtful' },
+    { ...entry, confidence: isLinePrice ? entry.confidence : 'doubtful' },
     'priceBasis',
     { amount: product },
   );

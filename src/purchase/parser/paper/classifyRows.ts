@@ -117,7 +117,7 @@ function classifyRow(row: UnclassifiedRow): PaperRow {
   if (describesItemAbove(row)) {
     return createRow('code');
   }
-  const role = classifyLabel(findLabel(line.text) || line.text);
+  const role = classifyLabel(findLabel(line.text));
   if (role !== 'unknown') {
     return createRow('labelled', role);
   }
@@ -206,13 +206,16 @@ export function classifyRows(pages: readonly Line[][]): PaperRow[][] {
   );
   const hasUnitPrices = uncheckedRows.length * 2 < tableRows.length;
   return rowsByPage.map(rows =>
-    rows.map(row =>
-      hasUnitPrices &&
-      row.columns &&
-      (row.type === 'priced' || row.type === 'text') &&
-      !hasConfirmedProduct(row)
-        ? classifyRow(readRow(row.line, true))
-        : row,
-    ),
+    rows.map(row => {
+      const tableRow =
+        hasUnitPrices &&
+        row.columns &&
+        (row.type === 'priced' || row.type === 'text') &&
+        !hasConfirmedProduct(row)
+          ? classifyRow(readRow(row.line, true))
+          : row;
+      // Keeps a name that `classifyPage` distinguished from metadata.
+      return tableRow.type === 'metadata' ? row : tableRow;
+    }),
   );
 }

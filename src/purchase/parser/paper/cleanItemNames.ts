@@ -3,8 +3,10 @@ import { trimName } from '../text/trimName';
 
 /** Barcodes, trace numbers, and bracketed codes or list prices. */
 const CODES =
-  /(?:\b[A-Z]{1,3})?\d{8,}|(?:^| )\*?\d{6,7}(?= |$)|\[ ?[\d,. ]{3,}원?\]/g;
-const POINT_MARK = /^P(?: |(?=[가-힣([]))/;
+  /(?:\b[A-Z]{1,3})?\d{8,}|(?:^| )\*?\d{6,7}(?= |$)|\[ ?[lIL]?[\d,. ]{3,}원?\]/g;
+const POINT_MARK = /^P(?: |(?=[가-힣([]|\d\S*[가-힣]))/;
+/** A wholesaler's unit column. */
+const UNIT_COLUMN = /([^\d ]) (?:EA|BOX|PK)$/;
 /** OCR reads a mark or a speck beside a name as a zero. */
 const STRAY_ZEROS = /^0 | 0$/g;
 
@@ -64,7 +66,10 @@ export function cleanItemNames(entries: readonly Entry[]): Entry[] {
     return {
       ...entry,
       rowNumber,
-      name: name.replace(POINT_MARK, '').replace(STRAY_ZEROS, ''),
+      name: name
+        .replace(POINT_MARK, '')
+        .replace(STRAY_ZEROS, '')
+        .replace(UNIT_COLUMN, '$1'),
     };
   });
 }

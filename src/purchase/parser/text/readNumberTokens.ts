@@ -85,6 +85,9 @@ function parseMeasure(word: string): NumberValue | null {
   if (/^(?:[x×]\d{1,3}개?|\d{1,3}(?:[x×]|개|ea))$/i.test(word)) {
     return createValue('count', word);
   }
+  if (/^[1-9lIL][,.]\d{3}g$/.test(word)) {
+    return createValue('weight', replaceLookalikes(word));
+  }
   const match = /^(\d{1,4}(?:[.,]\d{1,3})?)(k?g)?$/i.exec(word);
   if (!match) {
     return null;
