@@ -1,4 +1,5 @@
-import type { Database } from '../types/adapters';
+import type { Database, SqlExecutor } from '../types/adapters';
+import { TABLE_NAMES } from '../types/entities';
 import { MIGRATIONS } from './migrations';
 
 export class NewerDatabaseError extends Error {}
@@ -32,4 +33,14 @@ export function migrateDatabase(
       [migrations.length],
     );
   });
+}
+
+/** Empties every table and resets the settings. With foreign keys on, DELETE would check each row. */
+export async function recreateTables(transaction: SqlExecutor): Promise<void> {
+  const dropStatements = ['settings', ...TABLE_NAMES]
+    .reverse()
+    .map(table => `DROP TABLE ${table}`);
+  for (const statement of [...dropStatements, ...MIGRATIONS.flat()]) {
+    await transaction.execute(statement);
+  }
 }

@@ -1,3 +1,4 @@
+import { recreateTables } from '../database/migrateDatabase';
 import { SCHEMA_VERSION } from '../database/migrations';
 import {
   queryIngredients,
@@ -106,19 +107,13 @@ export async function pickBackup(
   }
 }
 
-async function clearTables(transaction: SqlExecutor): Promise<void> {
-  for (const table of [...TABLE_NAMES].reverse()) {
-    await transaction.execute(`DELETE FROM ${table}`);
-  }
-}
-
 /** Replaces all data with `backup`, a result of `pickBackup`. */
 export function restoreBackup(
   database: Database,
   backup: Backup,
 ): Promise<void> {
   return database.transaction(async transaction => {
-    await clearTables(transaction);
+    await recreateTables(transaction);
     for (const table of TABLE_NAMES) {
       await upsertRows(transaction, table, backup[table]);
     }
@@ -143,9 +138,6 @@ export async function deleteAllData(
   database: Database,
   adapters: FileAdapters,
 ): Promise<void> {
-  await database.transaction(async transaction => {
-    await clearTables(transaction);
-    await transaction.execute('REPLACE INTO settings (id) VALUES (1)');
-  });
+  await database.transaction(recreateTables);
   await deleteTemporaryFiles(adapters);
 }
