@@ -34,7 +34,7 @@ export function BillTotal({ amount }: { amount: number }): ReactElement {
   return (
     <View accessible style={[layout.splitRow, styles.total]}>
       <AppText variant="bodyStrong">{t('common.total')}</AppText>
-      <AppText variant="title" color="primary" testID="bill-total">
+      <AppText variant="title" color="primaryDark" testID="bill-total">
         {formatWon(t, amount)}
       </AppText>
     </View>

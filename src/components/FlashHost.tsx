@@ -33,7 +33,10 @@ const BOTTOM_OFFSET = 144;
 export function FlashHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View
+      testID="flash-host"
+      style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <FlashMessage
         position="bottom"
         duration={2000}

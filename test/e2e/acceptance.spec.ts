@@ -98,10 +98,10 @@ test('6. Compare floors both averages and subtracts them', async ({ app }) => {
   await app.logOutsideMeal({ kind: 'delivery', amount: '22000' });
   await app.openTab('Compare');
   await expect(app.getElement('home-card')).toContainText(
-    /30 meals · 2,804 won a meal.*84,140 won/,
+    /30 meals\s*2,804 won a meal.*84,140 won/,
   );
   await expect(app.getElement('outside-card')).toContainText(
-    /4 meals · 14,375 won a meal.*57,500 won/,
+    /4 meals\s*14,375 won a meal.*57,500 won/,
   );
   await expect(app.getElement('saving-card')).toContainText('11,571 won');
 });

@@ -55,7 +55,6 @@ for (const locale of ['ko-KR', 'en-US']) {
                   displayName,
                   `${tourName}-${screenName}.png`,
                 ),
-                style: '[role=status] { visibility: hidden; }',
               });
             }
           });
@@ -64,3 +63,22 @@ for (const locale of ['ko-KR', 'en-US']) {
     });
   }
 }
+
+test('the checks report a clipped label and low contrast', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript({ path: require.resolve('axe-core') });
+  await app.openPreview();
+  const message = app.getText(app.strings.fridge.empty);
+  await message.evaluate(({ style }) => style.setProperty('color', '#ccc'));
+  expect(await page.evaluate(findAxeViolations)).toEqual([
+    expect.stringContaining('color-contrast'),
+  ]);
+  await message.evaluate(({ style }) =>
+    style.setProperty('white-space', 'nowrap'),
+  );
+  expect(await page.evaluate(findClippedText)).toEqual([
+    app.strings.fridge.empty,
+  ]);
+});

@@ -69,10 +69,9 @@ export function findClippedText() {
 }
 
 export async function findAxeViolations() {
-  const { violations } = await window.axe.run(
-    { exclude: '[role=status]' },
-    { resultTypes: ['violations'] },
-  );
+  // axe skips the contrast of text under another element, even a transparent one.
+  document.querySelector('[data-testid=flash-host]').style.display = 'none';
+  const { violations } = await window.axe.run({ resultTypes: ['violations'] });
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .flatMap(({ id, nodes }) =>

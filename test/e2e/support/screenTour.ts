@@ -47,6 +47,15 @@ async function visitEmptyStates(app, inspectScreen) {
   await inspectScreen('settings-errors');
   await app.tapButton(deleteAll.title);
   await inspectScreen('delete-all');
+
+  await app.page.addInitScript(() => {
+    IDBFactory.prototype.open = () => {
+      throw new Error('injected failure');
+    };
+  });
+  await app.page.reload();
+  await app.getText(app.strings.recovery.openFailed).waitFor();
+  await inspectScreen('recovery');
 }
 
 async function visitRecords(app, inspectScreen) {
