@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { FieldHint } from '../../components/FieldText';
 import { Icon, RoundIcon } from '../../components/Icon';
 import { layout } from '../../components/layout';
 import { SummaryLine } from '../../components/SummaryLine';
@@ -35,12 +36,14 @@ export function SideCard({ side, summary }: Props): ReactElement {
         <SummaryLine
           title={t(`mealGroups.${side.group}`)}
           value={formatWon(t, total)}
-          caption={joinCaption(
-            t('units.meals', { count }),
-            average !== null &&
-              t('compare.perMeal', { amount: formatWon(t, average) }),
+          caption={t('units.meals', { count })}
+        >
+          {average !== null && (
+            <FieldHint
+              text={t('compare.perMeal', { amount: formatWon(t, average) })}
+            />
           )}
-        />
+        </SummaryLine>
         <Icon name="chevron-forward" size={16} />
       </Touchable>
       {side.group === 'outside' && (
