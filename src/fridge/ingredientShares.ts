@@ -10,7 +10,7 @@ export function getFullShare({ bowlsPerUnit }: ShareUnit): number {
   return bowlsPerUnit ?? FULL_PCT;
 }
 
-export function getShareStep(isRice: boolean): number {
+function getShareStep(isRice: boolean): number {
   return isRice ? BOWL_STEP : PCT_STEP;
 }
 

@@ -19,7 +19,7 @@ interface PackageSize {
   packCount: number;
 }
 
-export const FALLBACK_BOWL_COUNT = 10;
+const FALLBACK_BOWL_COUNT = 10;
 const RICE_ID = 'rice';
 const INSTANT_RICE_ID = 'instantRice';
 const GRAMS_PER_KG = 1000;

@@ -31,7 +31,7 @@ export function buildPurchase(lines, overrides = {}) {
 }
 
 /** `shares` maps an ingredient id to its percentage or bowl count. */
-export function buildHomeMeal(shares, overrides = {}) {
+function buildHomeMeal(shares, overrides = {}) {
   const lines = Object.entries(shares).map(([ingredientId, share]) => ({
     ingredientId,
     share,
