@@ -65,7 +65,9 @@ function isFeeRow({ name }: SummaryRow): boolean {
 function createFeeEntry({ line, name, amount, role }: SummaryRow): Entry {
   const kind = role === 'discount' ? 'discount' : 'item';
   const entry = createEntry({ line, name, amount, kind, isFee: true });
-  return kind === 'item' && /무료|이상/.test(line.text)
+  // `0원` can be misread as `01`.
+  const isWaived = amount === 1 || /무료|이상|절약/.test(line.text);
+  return kind === 'item' && isWaived
     ? addAlternative({ ...entry, kind: 'noise' }, 'misread', { kind })
     : addAlternative(entry, 'strayRow', { kind: 'noise' });
 }

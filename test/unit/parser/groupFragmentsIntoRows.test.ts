@@ -55,6 +55,20 @@ it('joins touching syllables, but not touching numbers', () => {
   ).toEqual(['두부 2 500']);
 });
 
+it('keeps a page upright whose unit prices are left of amounts with 원', () => {
+  const createRow = (unitPrice, amount, top) =>
+    [createWord(unitPrice, 0, 60), createWord(amount, 300, 380)].map(word => ({
+      ...word,
+      cornerPoints: word.cornerPoints.map(({ x, y }) => ({ x, y: y + top })),
+    }));
+  expect(
+    groupFragmentsIntoRows([
+      ...createRow('1,200', '3,600원', 30),
+      ...createRow('2,500', '5,000원', 0),
+    ]),
+  ).toEqual(['2,500 5,000원', '1,200 3,600원']);
+});
+
 it('keeps the engine order of fragments without geometry and drops blank ones', () => {
   const fragments = ['두부 1,500', ' ', '합계 1,500'].map(text => ({
     text,

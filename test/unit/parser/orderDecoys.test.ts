@@ -190,5 +190,39 @@ describe('order screen decoys and variants', () => {
         7,400원`,
       items: '무농약햇밤 1kg = 9000',
     },
+    {
+      title: 'an icon after the quantity that is misread as a digit',
+      text: `
+        샛별배송
+        햇밤 1kg
+        9,000원 2개 0
+        샛별배송
+        건표고 100g
+        7,400원 14,800원 2개 8`,
+      items: `
+        햇밤 1kg = 9000 x2
+        건표고 100g = 7400 x2`,
+    },
+    {
+      title: "a seller's fee that the totals repeat",
+      text: `
+        주문상품
+        가람농원 배송비 3,500원
+        햇밤 1kg
+        9,000원 1개
+        배송비 3,500원`,
+      items: `
+        nonFood: 가람농원 배송비 = 3500
+        햇밤 1kg = 9000`,
+    },
+    {
+      title: 'a saved fee as a decoy',
+      text: `
+        주문상품
+        햇밤 1kg
+        9,000원 1개
+        배송비 3,500원 절약`,
+      items: '햇밤 1kg = 9000',
+    },
   ]);
 });

@@ -208,9 +208,9 @@ describe('names and amount formats', () => {
       paidTotal: 9000,
     },
     {
-      title: 'a unit column and damaged weights',
+      title: 'damaged weights',
       text: `
-        깐마늘 1kg EA 2 8,000 16,000
+        깐마늘 1kg 2 8,000 16,000
         잡뼈 l,500g 400 6,000
         사골 900 1, 200g 10,800`,
       items: `
@@ -231,6 +231,21 @@ describe('names and amount formats', () => {
       items: `
         1등급 사태 = 9000
         펩시 제로 500 = 1500`,
+    },
+    {
+      title: 'a list price column',
+      text: `
+        통밀빵 6,000 5,000 1 5,000
+        비타민C 1,000 9,000 1 9,000`,
+      items: `
+        통밀빵 = 5000
+        비타민C 1,000 = 9000`,
+    },
+    {
+      title: 'a price inside a name',
+      text: `
+        1500원 나물 1,000 2 2,000`,
+      items: '1500원 나물 = 2000 x2',
     },
   ]);
 });

@@ -22,8 +22,18 @@ export const SCREEN_CONTROLS = createPattern(String.raw`
   장바구니 바로구매 구매하기 다시담기 상품담기 펼치기 더보기 상세보기 문의 반품 영수증
   검색 (?:리뷰|후기)(?:쓰|작성|보기|를) (?:전체|선택)(?:선택|삭제) 옵션변경 판매[자처](?!로켓.)
   받는분 받는사람 연락처 적립 이상(?:구매|주문|무료) ^[^가-힣]*(?:접기|담기|삭제|재구매|재주문|상품정보)[^가-힣]*$
-  상품(?:번호|코드) \d~\d\d분 \d{4}[./-]\d{1,2}[./-]\d \d:\d\d ^총?\d+건$
+  최소주문 품(?:번호|코드) \+배송비 \d~\d\d분 \d{4}[./-]\d{1,2}[./-]\d \d:\d\d ^총?\d+건$
 `);
+
+/** The letters of button rows that are also recognized when misread. */
+export const COMMON_BUTTON_ROWS = [
+  '배송주문관리바로구매',
+  '배송주문관리',
+  '교환반품신청배송조회',
+  '전체상품장바구니담기',
+  '전체상품다시담기',
+  '장바구니담기',
+];
 
 /** A sentence or a button. It is a name only when a price has no other. */
 export const NOTICE =
@@ -32,7 +42,7 @@ export const NOTICE =
 /** The heading of products that were not bought. */
 export const ADVERT_HEADING = createPattern(`
   추천상품 상품추천 함께(?:사|구매|본|보) 이런상품 어때요 어떠세요 최근본 인기상품
-  ^(?!일반).*자주(?:산|구매) 광고\\W?$ 다른고객
+  ^(?!일반).*자주(?:산|구매) 광고\\W?$ 다른고객 놓치[면지]
 `);
 
 /** Matched with spaces. A sold-out mark can also describe today's stock. */
@@ -45,7 +55,7 @@ export const CANCELLED_STATUS =
 
 /** Matched with spaces and removed: overlays, buttons and notes beside an item. */
 export const INLINE_DECOYS =
-  /판매가(?= |$):?|끝났어요|장바구니 ?담기$|\(?\d+ ?(?:k?g|ml|l|개|구|매|입) ?당 ?[\d,]+ ?원\)?|\(?개당 ?[\d,]+ ?원\)?|(?:최대 ?)?[\d,]+ ?원 ?적립|\(\+\)| x$/gi;
+  /판매가(?= |$):?|끝났어요|[/·|] ?무료 ?배송|장바구니 ?담기$|\(?\d+ ?(?:k?g|ml|l|개|구|매|입) ?당 ?[\d,]+ ?원\)?|\(?개당 ?[\d,]+ ?원\)?|(?:최대 ?)?[\d,]+ ?원 ?적립|\(\+\)| x$/gi;
 
 /** Matched with spaces and removed: words that label an item's name or price. */
 export const PRICE_LABELS =
@@ -59,11 +69,14 @@ export const OFFER_SUFFIX =
 export const OFFER_PREFIX =
   /(?:(?:구매|결제|적용|주문|사용|가입|작성) ?시|[으하사쓰]면|최대|혜택가)[ :+]*$/;
 
+/** Matched with spaces: the label of a price that needs a coupon or a card. */
+export const CONDITIONAL_PRICE = /^\D*(?:쿠폰|카드) ?(?:할인|적용)가/;
+
 /** Matched against a line's letters: a promotion badge, which is never a name. */
 export const PROMOTION_BADGE = new RegExp(
   `^${joinKeywords(`
     와우 멤버스 멤버십 회원 전용 쿠폰 적용됨? 할인 즉시 (?:초|타임)?(?:특가|세일) 행사 전단 상품
-    한정 임박 재고 개?남음 베스트 인기 단독 최저가 best new hot sale
+    한정 임박 (?:재고|잔여)(?:개$)? 개?남음 베스트 인기 단독 최저가 best new hot sale
   `)}+$`,
 );
 

@@ -116,7 +116,10 @@ export const FEE_WORDS = joinKeywords(
   '배송[비료] 배달[비료팁] 배달요금 택배비 포장비 봉투[값비] ^delivery ^shipping',
 );
 
-export const FEE_LABEL = new RegExp(`^(?:총|기본|추가)?${FEE_WORDS}`);
+/** A fee, perhaps after the name of a seller or of a delivery service. */
+export const FEE_LABEL = new RegExp(
+  `^(?:총|기본|추가)?${FEE_WORDS}|^.{1,6}${FEE_WORDS}$`,
+);
 
 export const CHARGE_LABEL =
   /^(?:봉투|쇼핑백|공병|용기|컵|보증금)+(?:값|대|액|금액)?$/;

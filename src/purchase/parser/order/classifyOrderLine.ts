@@ -3,6 +3,7 @@ import {
   ACTIVE_STATUS,
   ADVERT_HEADING,
   CANCELLED_STATUS,
+  COMMON_BUTTON_ROWS,
   INLINE_DECOYS,
   NOTICE,
   OFFER_PREFIX,
@@ -17,7 +18,11 @@ import {
 import { ADDRESS } from '../keywords/receiptKeywords';
 import { FEE_LABEL } from '../keywords/summaryKeywords';
 import { classifyLabel, normalizeLabel } from '../readSummaryRow';
-import { extractLetters, removeSpaces } from '../text/compareText';
+import {
+  calculateSimilarity,
+  extractLetters,
+  removeSpaces,
+} from '../text/compareText';
 import { replaceLookalikes } from '../text/readNumberTokens';
 import { splitPrices, type PriceParts } from './splitPrices';
 
@@ -62,6 +67,17 @@ const PRICE_WITH_LOOKALIKES =
 const NAME_TAG = /^\[[^\]]*\](?= ?[가-힣][가-힣 ]{3})/;
 /** What remains of a price that OCR damaged. */
 const PRICE_REMNANT = /\d ?원(?![가-힣)])/;
+
+const MIN_BUTTON_SIMILARITY = 0.7;
+
+function resemblesButtonRow(letters: string): boolean {
+  return COMMON_BUTTON_ROWS.some(
+    row =>
+      row.length === letters.length &&
+      (row[0] === letters[0] || row[1] === letters[1]) &&
+      calculateSimilarity(row, letters) >= MIN_BUTTON_SIMILARITY,
+  );
+}
 
 /** True when the line's amount is a condition, a benefit or a surcharge instead of a price. */
 function isOffer({
@@ -115,7 +131,11 @@ function classifyText(fullText: string, parts: PriceParts): OrderLineType {
   if (ADVERT_HEADING.test(compactText)) {
     return 'advert';
   }
-  if (SCREEN_CONTROLS.test(compactText) || ADDRESS.test(fullText)) {
+  if (
+    SCREEN_CONTROLS.test(compactText) ||
+    ADDRESS.test(fullText) ||
+    (!hasPrice && resemblesButtonRow(letters))
+  ) {
     return 'control';
   }
   if (NOTICE.test(compactText)) {
@@ -157,7 +177,9 @@ export function classifyOrderLine(line: Line): OrderLine {
     cancellation = 'soldOut';
   }
   const fullText = line.text
-    .replace(PRICE_WITH_LOOKALIKES, replaceLookalikes)
+    .replace(PRICE_WITH_LOOKALIKES, price =>
+      replaceLookalikes(price).replace('.', ','),
+    )
     .replace(CANCELLED_STATUS, '')
     .replace(SOLD_OUT, '')
     .replace(INLINE_DECOYS, '')

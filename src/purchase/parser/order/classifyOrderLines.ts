@@ -1,4 +1,5 @@
 import type { Line } from '../entries';
+import { DISCOUNT_WORDS } from '../keywords/receiptKeywords';
 import { TENDER_SUFFIX } from '../keywords/summaryKeywords';
 import { classifyLabel } from '../readSummaryRow';
 import { extractLetters } from '../text/compareText';
@@ -13,6 +14,25 @@ export function isBarePrice(line: OrderLine | undefined): boolean {
 
 export function hasInlineName(line: OrderLine | undefined): boolean {
   return line?.type === 'price' && !isBarePrice(line);
+}
+
+/** True for the text of a promotion between a list price and the reduced price. */
+function isBetweenPrices(lines: readonly OrderLine[], index: number): boolean {
+  const [upper, current, lower] = [
+    lines[index - 1],
+    lines[index],
+    lines[index + 1],
+  ];
+  return (
+    (current.type === 'control' || current.type === 'labelled') &&
+    isBarePrice(upper) &&
+    upper.quantity === null &&
+    isBarePrice(lower) &&
+    lower.prices[0] < upper.prices[0] &&
+    // A small amount below a label is the discount itself.
+    (current.prices.length > 0 || lower.prices[0] * 2 > upper.prices[0]) &&
+    DISCOUNT_WORDS.test(current.line.text)
+  );
 }
 
 /** Joins each label with an amount on the line below it. */
@@ -185,9 +205,11 @@ function classifyByNeighbors(
 
 /** Classifies each line alone, then corrects the types that depend on neighbours. */
 export function classifyOrderLines(lines: readonly Line[]): OrderLine[] {
-  const joinedLines = joinSplitLabels(lines.map(classifyOrderLine)).map(
-    classifyTender,
-  );
+  const joinedLines = joinSplitLabels(
+    lines
+      .map(classifyOrderLine)
+      .filter((_, index, allLines) => !isBetweenPrices(allLines, index)),
+  ).map(classifyTender);
   return removeSellerSubtotals(
     movePricesBelowNames(readQuantityColumn(joinedLines)).map(
       classifyByNeighbors,

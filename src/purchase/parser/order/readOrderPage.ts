@@ -6,7 +6,7 @@ import {
   type Line,
   type Page,
 } from '../entries';
-import { STORAGE_BADGE } from '../keywords/orderKeywords';
+import { CONDITIONAL_PRICE, STORAGE_BADGE } from '../keywords/orderKeywords';
 import { removeSpaces } from '../text/compareText';
 import { readNumberTokens } from '../text/readNumberTokens';
 import { classifyOrderLines, hasInlineName } from './classifyOrderLines';
@@ -21,6 +21,9 @@ const OPTION_PRICE = /(?:(\d)개)?\((\d{1,3}(?:,\d{3})?)원\)$/;
 
 /** A thumbnail's pack count or a countdown. */
 const BADGE_ONLY = /^(?:\d+[가-힣]{1,2}|D-\d+)$/;
+
+const PRICE_TIMES_QUANTITY = /원 ?[x×*] ?\d/i;
+const QUANTITY_BETWEEN_PRICES = /원[ ·|/]*\d+개? \d[\d,.]{2}/;
 
 const MAX_LIST_PRICE_RATIO = 3;
 
@@ -39,6 +42,23 @@ function splitNameQuantity(entry: Entry, { textLines }: ItemBlock): Entry {
     .flatMap(line => readNumberTokens(line.text))
     .some(token => token.value * quantity === entry.amount);
   return match && hasUnitPrice ? { ...entry, name: match[1], quantity } : entry;
+}
+
+/** Returns a higher price of `block` that may be charged instead of `lowestPrice`. */
+function findCompetingPrice(
+  { priceLines }: ItemBlock,
+  lowestPrice: number,
+  quantity: number,
+): number | undefined {
+  const [regularPrice, ...higherPrices] = priceLines
+    .filter(({ line }) => !CONDITIONAL_PRICE.test(line.text))
+    .flatMap(line => line.prices)
+    .sort((first, second) => first - second);
+  // A discount this deep is more likely a misread or an unrelated amount.
+  const maxListPrice = MAX_LIST_PRICE_RATIO * lowestPrice * quantity;
+  return regularPrice > lowestPrice
+    ? regularPrice
+    : higherPrices.find(price => price > maxListPrice);
 }
 
 /** Chooses the charged line total among a block's prices. */
@@ -72,10 +92,7 @@ function readPrice(block: ItemBlock, priceBasis: PriceBasis): Entry | null {
       ? 'doubtful'
       : 'unchecked',
   });
-  // A discount this deep is more likely a misread or an unrelated amount.
-  const otherPrice = prices.find(
-    other => other > MAX_LIST_PRICE_RATIO * price * quantity,
-  );
+  const otherPrice = findCompetingPrice(block, price, quantity);
   if (otherPrice !== undefined) {
     return addAlternative({ ...entry, confidence: 'doubtful' }, 'misread', {
       amount: otherPrice,
@@ -90,12 +107,14 @@ function readPrice(block: ItemBlock, priceBasis: PriceBasis): Entry | null {
   }
   // On one row, a price of twice the other is a 50% discount.
   const lastPrices = priceLines[priceLines.length - 1]?.prices ?? [];
-  const hasProductForm = priceLines.some(({ line }) =>
-    /원 ?[x×*] ?\d|원[ ·|/]*\d+개? \d/i.test(line.text),
-  );
+  const printsPattern = (pattern: RegExp): boolean =>
+    priceLines.some(({ line }) => pattern.test(line.text));
+  const hasProductForm = printsPattern(PRICE_TIMES_QUANTITY);
   if (
     lastPrices.includes(product) &&
-    (hasProductForm || (priceLines.length > 1 && priceBasis !== 'line'))
+    (hasProductForm ||
+      printsPattern(QUANTITY_BETWEEN_PRICES) ||
+      (priceLines.length > 1 && priceBasis !== 'line'))
   ) {
     return { ...entry, amount: product, confidence: 'confirmed' };
   }

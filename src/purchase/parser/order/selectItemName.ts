@@ -52,9 +52,7 @@ function isSizeOption(upper: string, lower: string): boolean {
   return (
     SINGLE_PACKAGE.test(lower) ||
     extractAlphanumerics(upper).includes(extractAlphanumerics(lower)) ||
-    (SIZE.test(upper) &&
-      getDisplayWidth(upper) < MIN_WRAPPED_WIDTH &&
-      /(?:박스|세트)$/.test(lower))
+    !continuesName(upper, lower)
   );
 }
 
@@ -68,7 +66,9 @@ function isNote(upper: string, lower: string): boolean {
   return (
     COMPLETE_NAME.test(upper) &&
     !OPTION_ROW.test(upper) &&
-    upperWidth < MIN_WRAPPED_WIDTH &&
+    (upperWidth < MIN_WRAPPED_WIDTH ||
+      /, \d+[가-힣]+$/.test(upper) ||
+      !/[가-힣]/.test(lower)) &&
     upperWidth >= getDisplayWidth(lower) &&
     !SIZE.test(lower) &&
     !/^[([]/.test(lower)
@@ -90,7 +90,7 @@ function continuesName(upper: string, lower: string): boolean {
       upperWidth + getDisplayWidth(lower.split(' ')[0]) >= MIN_WRAPPED_WIDTH &&
       !SHOP_SUFFIX.test(upper)) ||
     upper.endsWith(',') ||
-    /^[\d(][^ ]*(?: \d[^ ]*)*$/.test(lower) ||
+    /^[\d(][^ ]*(?: \d[^ ]*)*$|^\([^)]*\)$/.test(lower) ||
     (SIZE.test(upper) && upperWidth >= 2 * getDisplayWidth(lower))
   );
 }

@@ -5,8 +5,6 @@ import { trimName } from '../text/trimName';
 const CODES =
   /(?:\b[A-Z]{1,3})?\d{8,}|(?:^| )\*?\d{6,7}(?= |$)|\[ ?[lIL]?[\d,. ]{3,}원?\]/g;
 const POINT_MARK = /^P(?: |(?=[가-힣([]|\d\S*[가-힣]))/;
-/** A wholesaler's unit column. */
-const UNIT_COLUMN = /([^\d ]) (?:EA|BOX|PK)$/;
 /** OCR reads a mark or a speck beside a name as a zero. */
 const STRAY_ZEROS = /^0 | 0$/g;
 
@@ -66,10 +64,7 @@ export function cleanItemNames(entries: readonly Entry[]): Entry[] {
     return {
       ...entry,
       rowNumber,
-      name: name
-        .replace(POINT_MARK, '')
-        .replace(STRAY_ZEROS, '')
-        .replace(UNIT_COLUMN, '$1'),
+      name: name.replace(POINT_MARK, '').replace(STRAY_ZEROS, ''),
     };
   });
 }

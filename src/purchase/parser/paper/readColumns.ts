@@ -37,15 +37,29 @@ function readTrailingTokens(text: string): NumberToken[] {
   return endIndex === -1 ? tokens : tokens.slice(0, endIndex);
 }
 
+/** True for a price next to the three columns that is up to twice the unit price. */
+function isListPrice(token: NumberToken | undefined, match: Match): boolean {
+  const unitPrice = match.amount / match.quantity;
+  return (
+    token?.format === 'grouped' &&
+    match.columnCount === 3 &&
+    match.confidence === 'confirmed' &&
+    token.endIndex + 1 === match.startIndex &&
+    token.value > unitPrice &&
+    token.value <= 2 * unitPrice
+  );
+}
+
 function matchRow(text: string, hasUnitPrices: boolean): Columns | null {
   const [last, ...rest] = readTrailingTokens(text);
   const match = last && matchColumns([last, ...rest], text, hasUnitPrices);
   if (!match) {
     return null;
   }
+  const { startIndex } = isListPrice(rest[2], match) ? rest[2] : match;
   return {
     ...match,
-    label: text.slice(0, match.startIndex).trimEnd(),
+    label: text.slice(0, startIndex).trimEnd(),
     hasNegativeQuantity: rest.some(
       token => token.isNegative && token.value === match.quantity,
     ),
