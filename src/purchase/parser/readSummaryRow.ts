@@ -22,6 +22,12 @@ import { trimName } from './text/trimName';
 /** A number and its unit, as in `쌀 2인`. The unit is not a label's last syllable. */
 const COUNT_ENDING = /\d[가-힣][^가-힣]*$/;
 
+const LABEL_SYLLABLE = `[${COMMON_LABELS.join('')}]`;
+/** A fast prefilter for `endsWithLabel`, which needs half of the syllables intact. */
+const LABEL_LIKE_ENDING = new RegExp(
+  `${LABEL_SYLLABLE}(?:.?|.{0,2}${LABEL_SYLLABLE}.{2,4})$`,
+);
+
 /** Allows one misread jamo per two syllables. */
 function endsWithLabel(letters: string, label: string): boolean {
   const offset = letters.length - label.length;
@@ -49,7 +55,9 @@ function hasOnlySummaryWords(letters: string): boolean {
 /** Returns the letters of `text`, with a misread label at the end corrected. */
 export function normalizeLabel(text: string): string {
   const letters = extractLetters(text);
-  const label = COMMON_LABELS.find(common => endsWithLabel(letters, common));
+  const label = LABEL_LIKE_ENDING.test(letters)
+    ? COMMON_LABELS.find(common => endsWithLabel(letters, common))
+    : undefined;
   if (label === undefined || hasOnlySummaryWords(letters)) {
     return letters;
   }
