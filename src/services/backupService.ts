@@ -19,7 +19,6 @@ import type {
   BackupArchive,
   Database,
   PickedArchive,
-  SqlExecutor,
 } from '../types/adapters';
 import { TABLE_NAMES } from '../types/entities';
 import { getSettings, writeSettings } from './settingsService';
