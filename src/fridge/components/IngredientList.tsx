@@ -98,6 +98,8 @@ export const IngredientList = memo(
         ListHeaderComponentStyle={!isExpanded && layout.grow}
         ListFooterComponent={isExpanded ? renderPagingControl() : null}
         initialNumToRender={6}
+        // Small batches leave room for the next keystroke.
+        maxToRenderPerBatch={4}
         windowSize={5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

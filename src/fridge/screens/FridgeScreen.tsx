@@ -1,10 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  useCallback,
-  useDeferredValue,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '../../components/FloatingButton';
 import { QueryContent } from '../../components/QueryContent';
@@ -24,8 +19,6 @@ export function FridgeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const [searchText, setSearchText] = useState('');
-  // The typed character paints before the list is filtered.
-  const deferredSearchText = useDeferredValue(searchText.trim());
   const query = useDatabaseQuery(['fridge'], async database => ({
     activeIngredients: await listActiveIngredients(database),
     hasUsedUp: await hasUsedUpIngredients(database),
@@ -47,7 +40,7 @@ export function FridgeScreen(): ReactElement {
         {fridge => (
           <IngredientList
             {...fridge}
-            searchText={deferredSearchText}
+            searchText={searchText.trim()}
             onAdd={handleAdd}
           />
         )}
