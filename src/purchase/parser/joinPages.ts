@@ -108,7 +108,7 @@ export function joinPages(pages: readonly Page[]): Bill {
 }
 
 /**
- * Hides a price whose name is cut off or that is a decoy, unless a total
+ * Hides a price whose name is cut off or that belongs to no product, unless a total
  * requires it. A row whose name is only unreadable is kept: it has
  * confirmed arithmetic, or a quantity or code and an item above it.
  */

@@ -54,7 +54,7 @@ export const CANCELLED_STATUS =
   /[[(]?(?:(?:주문|부분|결제)? ?(?:취소|반품|환불) ?(?:완료|됨)|미배송|미출고)[\])]?|[[(]취소[\])]|^취소$/;
 
 /** Matched with spaces and removed: overlays, buttons and notes beside an item. */
-export const INLINE_DECOYS =
+export const INLINE_NOISE =
   /판매가(?= |$):?|끝났어요|[/·|] ?무료 ?배송|장바구니 ?담기$|\(?\d+ ?(?:k?g|ml|l|개|구|매|입) ?당 ?[\d,]+ ?원\)?|\(?개당 ?[\d,]+ ?원\)?|(?:최대 ?)?[\d,]+ ?원 ?적립|\(\+\)| x$/gi;
 
 /** Matched with spaces and removed: words that label an item's name or price. */

@@ -4,7 +4,7 @@ import {
   ADVERT_HEADING,
   CANCELLED_STATUS,
   COMMON_BUTTON_ROWS,
-  INLINE_DECOYS,
+  INLINE_NOISE,
   NOTICE,
   OFFER_PREFIX,
   OFFER_SUFFIX,
@@ -50,7 +50,7 @@ export type Cancellation = 'cancelled' | 'soldOut';
 export interface OrderLine {
   line: Line;
   type: OrderLineType;
-  /** The line without its prices, quantity, decoys and cancellation mark. */
+  /** The line without its prices, quantity, noise and cancellation mark. */
   text: string;
   prices: number[];
   quantity: number | null;
@@ -182,7 +182,7 @@ export function classifyOrderLine(line: Line): OrderLine {
     )
     .replace(CANCELLED_STATUS, '')
     .replace(SOLD_OUT, '')
-    .replace(INLINE_DECOYS, '')
+    .replace(INLINE_NOISE, '')
     .trim();
   const [{ text, prices, quantity, suffix }, textType] = readParts(fullText);
   const isButton =

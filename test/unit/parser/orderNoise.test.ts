@@ -1,9 +1,9 @@
 import { testLayouts } from './describeRows';
 
-describe('order screen decoys and variants', () => {
+describe('order screen noise and variants', () => {
   testLayouts([
     {
-      title: 'recommendations below the payment section as decoys',
+      title: 'recommendations below the payment section as noise',
       text: `
         주문상세
         브로콜리 1송이
@@ -216,7 +216,7 @@ describe('order screen decoys and variants', () => {
         햇밤 1kg = 9000`,
     },
     {
-      title: 'a saved fee as a decoy',
+      title: 'a saved fee as noise',
       text: `
         주문상품
         햇밤 1kg
