@@ -1,15 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import {
-  colors,
-  fonts,
-  maxFontScales,
-  MIN_TOUCH_SIZE,
-  radii,
-  spacing,
-  typography,
-} from '../theme';
+import { colors, maxFontScales, radii, spacing } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
@@ -35,7 +27,7 @@ export function SearchBox({ value, onChangeText }: Props): ReactElement {
         returnKeyType="search"
         value={value}
         onChangeText={onChangeText}
-        style={styles.input}
+        style={layout.textInput}
       />
       {value !== '' && (
         <IconButton
@@ -55,13 +47,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
-    fontFamily: fonts.regular,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
   },
 });

@@ -9,17 +9,10 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import {
-  colors,
-  fonts,
-  maxFontScales,
-  MIN_TOUCH_SIZE,
-  radii,
-  spacing,
-  typography,
-} from '../theme';
+import { colors, maxFontScales, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { FieldErrorText, FieldLabel } from './FieldText';
+import { layout } from './layout';
 
 // `maxLength` and a rewritten `value` break Hangul composition, so text is
 // stored as typed, and cleaned and validated on save.
@@ -80,7 +73,11 @@ export function TextField({
         multiline={isWrapping}
         scrollEnabled={!isWrapping}
         blurOnSubmit
-        style={[styles.input, unit !== undefined && styles.numeric]}
+        style={[
+          layout.textInput,
+          styles.input,
+          unit !== undefined && styles.numeric,
+        ]}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);
@@ -143,15 +140,9 @@ const styles = StyleSheet.create({
   focused: { borderColor: colors.primary, backgroundColor: colors.surface },
   invalid: { borderColor: colors.danger },
   input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
-    fontFamily: fonts.regular,
-    fontSize: typography.body.fontSize,
-    color: colors.text,
   },
   numeric: { textAlign: 'right', paddingHorizontal: spacing.xs },
   unit: { paddingRight: spacing.md },

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../theme';
+import { colors, fonts, MIN_TOUCH_SIZE, spacing, typography } from '../theme';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
@@ -28,5 +28,13 @@ export const layout = StyleSheet.create({
   list: { flexGrow: 1, padding: spacing.lg },
   sectionedList: { paddingTop: spacing.xs },
   listItem: { marginBottom: spacing.sm },
+  textInput: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    fontFamily: fonts.regular,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+  },
   aboveFloatingButton: { paddingBottom: 88 },
 });
