@@ -14,7 +14,7 @@ import {
 import type { PickerIngredient } from '../services/ingredientQueries';
 import type { MealDetail } from '../services/mealQueries';
 import { saveHomeMeal } from '../services/mealService';
-import type { Timestamp } from '../types/entities';
+import type { Ingredient, Timestamp } from '../types/entities';
 import type { RootScreenProps } from '../types/routes';
 import { validateOptionalNameText } from '../validation/typedInput';
 import {
@@ -48,7 +48,7 @@ interface HomeMealForm extends ValidatedForm<HomeMealValues> {
   storedLines: DraftLine[];
   prefilledLines: DraftLine[];
   /** Active ingredients, and those that the meal being edited used up. */
-  selectableIngredients: PickerIngredient[];
+  selectableIngredients: Ingredient[];
   errorMessage: string | null;
   toggleIngredient(ingredientId: string): void;
   setShare(ingredientId: string, share: number): void;
@@ -120,28 +120,19 @@ export function useHomeMealForm({
   });
 
   const selectableIngredients = deduplicateBy(
-    [
-      ...storedLines.map(line => ({
-        ...line.ingredient,
-        lastShare: line.share,
-      })),
-      ...pickerIngredients,
-    ],
+    [...storedLines.map(line => line.ingredient), ...pickerIngredients],
     ingredient => ingredient.id,
   );
 
   const toggleIngredient = useLatestCallback((ingredientId: string) => {
-    const ingredient = selectableIngredients.find(
-      ({ id }) => id === ingredientId,
-    );
+    const ingredient = pickerIngredients.find(({ id }) => id === ingredientId);
+    const newLine =
+      findLine(storedLines, ingredientId) ??
+      (ingredient && createPickedLine(ingredient));
     form.updateValues({
       lines:
-        ingredient && !findLine(lines, ingredientId)
-          ? [
-              ...lines,
-              findLine(storedLines, ingredientId) ??
-                createPickedLine(ingredient),
-            ]
+        newLine && !findLine(lines, ingredientId)
+          ? [...lines, newLine]
           : lines.filter(line => line.ingredient.id !== ingredientId),
     });
   });
