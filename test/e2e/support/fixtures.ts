@@ -3,7 +3,7 @@ import { AppDriver } from './AppDriver';
 
 // Logged by libraries in the browser only.
 const ALLOWED_CONSOLE_PATTERN =
-  /useNativeDriver|element\.ref|Estimating resolution|pixRead|cannot be read/;
+  /useNativeDriver|element\.ref|pixRead|cannot be read/;
 
 /** Every test also fails on a console error or a request that leaves this machine. */
 export const test = baseTest.extend({
