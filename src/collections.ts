@@ -5,6 +5,10 @@ export function sumBy<Item>(
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
+export function sumAmounts(items: readonly { amount: number }[]): number {
+  return sumBy(items, item => item.amount);
+}
+
 /** Groups and their items keep the order of `items`. */
 export function groupBy<Item>(
   items: readonly Item[],

@@ -58,3 +58,17 @@ export function countDaysBetween(start: PlainDate, end: PlainDate): number {
   // Date.parse reads a plain date as UTC, so daylight saving has no effect.
   return (Date.parse(end) - Date.parse(start)) / DAY_MS;
 }
+
+/** `month` is 1 for January. */
+export function isCalendarDate(
+  year: number,
+  month: number,
+  day: number,
+): boolean {
+  const date = new Date(Date.UTC(year, month - 1, day));
+  return (
+    date.getUTCFullYear() === year &&
+    date.getUTCMonth() === month - 1 &&
+    date.getUTCDate() === day
+  );
+}

@@ -3,6 +3,7 @@ import type { PurchasePayload } from '../services/purchaseService';
 import { shortenName } from '../names';
 import type { PlainDate } from '../types/entities';
 import type { ParsedReceipt } from '../types/receipt';
+import { matchesTotal } from './parser/numbers';
 import {
   applyRowEdits,
   createScannedRow,
@@ -80,7 +81,7 @@ export function calculateTotalDifference(
   total: number,
   printedTotal: number,
 ): number {
-  return total - (total % 10) === printedTotal ? 0 : total - printedTotal;
+  return matchesTotal(total, printedTotal) ? 0 : total - printedTotal;
 }
 
 export function toPurchasePayload(

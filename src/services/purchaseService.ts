@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { nanoid } from 'nanoid/non-secure';
-import { deduplicateBy, sumBy } from '../collections';
+import { deduplicateBy, sumAmounts } from '../collections';
 import { getMonthRange } from '../database/queryRanges';
 import { queryPurchaseLines, upsertRows } from '../database/tables';
 import { getCurrentTimestamp, replacePlainDate } from '../dates';
@@ -65,12 +65,6 @@ export interface SavedPurchase {
   ingredientIds: string[];
 }
 
-export function calculatePurchaseTotal(
-  lines: readonly { amount: number }[],
-): number {
-  return sumBy(lines, line => line.amount);
-}
-
 export async function savePurchase(
   database: Database,
   payload: PurchasePayload,
@@ -79,7 +73,7 @@ export async function savePurchase(
   const purchase: Purchase = {
     ...fields,
     id: nanoid(),
-    total: calculatePurchaseTotal(lines),
+    total: sumAmounts(lines),
     createdAt: getCurrentTimestamp(),
   };
   const purchaseLines = lines.map(line => ({
@@ -120,7 +114,7 @@ export async function isDuplicatePurchase(
 ): Promise<boolean> {
   const rows = await database.execute(
     'SELECT id FROM purchases WHERE purchasedAt = ? AND total = ? AND total > 0 LIMIT 1',
-    [purchasedAt, calculatePurchaseTotal(lines)],
+    [purchasedAt, sumAmounts(lines)],
   );
   return rows.length > 0;
 }

@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { isCalendarDate } from '../dates';
 import {
   BOWL_STEP,
   FULL_PCT,
@@ -39,8 +40,7 @@ function createDateSchema(pattern: RegExp): Joi.StringSchema {
     .pattern(pattern)
     .custom((text: string, helpers) => {
       const [year, month, day] = text.split(/[-T]/, 3).map(Number);
-      const date = new Date(Date.UTC(year, month - 1, day));
-      return date.getUTCFullYear() === year && date.getUTCMonth() === month - 1
+      return isCalendarDate(year, month, day)
         ? text
         : helpers.error('any.invalid');
     });

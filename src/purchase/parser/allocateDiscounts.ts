@@ -1,7 +1,8 @@
+import { sumAmounts, sumBy } from '../../collections';
 import { isUncertain, type Entry, type Line } from './entries';
 import { DISCOUNT_WORDS } from './keywords/receiptKeywords';
 import { PAYMENT_DISCOUNT } from './keywords/summaryKeywords';
-import { allocateProRata, sumBy } from './numbers';
+import { allocateProRata } from './numbers';
 import type { ReconciledBill } from './reconcile/reconcileBill';
 import { extractLetters } from './text/compareText';
 
@@ -134,7 +135,7 @@ export function allocateDiscounts(
   if (bill.discountRows.length > 0) {
     addDiscount(
       items.filter(({ item }) => !item.isFee),
-      sumBy(bill.discountRows, row => row.amount),
+      sumAmounts(bill.discountRows),
       bill.isDiscountUncertain,
     );
   }

@@ -1,3 +1,4 @@
+import { sumBy } from '../../collections';
 import type { TextFragment } from '../../types/receipt';
 import {
   createUprightBoxes,
@@ -10,7 +11,7 @@ import {
   findBoxPairs,
   overlapsHorizontally,
 } from './geometry/findBoxPairs';
-import { calculateMedian, sumBy } from './numbers';
+import { calculateMedian } from './numbers';
 
 // Distances are in text heights.
 const MAX_VERTICAL_OFFSET = 0.6;

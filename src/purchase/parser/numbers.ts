@@ -1,14 +1,8 @@
+import { sumBy } from '../../collections';
 import { MAX_AMOUNT } from '../../limits';
 
 export function isValidAmount(amount: number): boolean {
   return amount >= 0 && amount <= MAX_AMOUNT;
-}
-
-export function sumBy<Element>(
-  elements: readonly Element[],
-  getValue: (element: Element) => number,
-): number {
-  return elements.reduce((sum, element) => sum + getValue(element), 0);
 }
 
 /** Returns 0 when `elements` is empty. */

@@ -1,3 +1,4 @@
+import { isCalendarDate } from '../../dates';
 import type { PlainDate } from '../../types/entities';
 import type { Line } from './entries';
 import { removeSpaces } from './text/compareText';
@@ -30,11 +31,11 @@ const DATE_FORMATS: readonly { pattern: RegExp; score: number }[] = [
   { pattern: /(?:^|[^\dA-Z])20([1-3]\d)(\d\d)(\d\d)(?:$|\D|\d{6})/, score: 1 },
 ];
 
-function formatDate(match: RegExpExecArray): PlainDate | null {
-  const [year, month, day] = match.slice(1).map(Number);
-  const date = new Date(Date.UTC(2000 + year, month - 1, day));
-  return date.getUTCMonth() === month - 1 && date.getUTCDate() === day
-    ? date.toISOString().slice(0, 10)
+function convertMatchToDate(match: RegExpExecArray): PlainDate | null {
+  const fields = match.slice(1);
+  const [year, month, day] = fields.map(Number);
+  return isCalendarDate(2000 + year, month, day)
+    ? `20${fields.map(field => field.padStart(2, '0')).join('-')}`
     : null;
 }
 
@@ -56,7 +57,7 @@ export function readDate(lines: readonly Line[]): PlainDate | null {
   lines.forEach(({ text }) => {
     DATE_FORMATS.forEach(format => {
       const match = format.pattern.exec(text);
-      const date = match && formatDate(match);
+      const date = match && convertMatchToDate(match);
       const score = date ? format.score + scoreContext(text) : 0;
       if (score > bestScore) {
         bestDate = date;

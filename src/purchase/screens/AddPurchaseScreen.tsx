@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { sumAmounts } from '../../collections';
 import { ScrollContent, StackScreen } from '../../components/Screen';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useConfirmation } from '../../context/ConfirmationContext';
@@ -11,7 +12,6 @@ import { useListScroll } from '../../hooks/useListScroll';
 import { useToday } from '../../hooks/useToday';
 import { MAX_IMAGE_COUNT } from '../../limits';
 import {
-  calculatePurchaseTotal,
   isDuplicatePurchase,
   savePurchase,
   type PurchasePayload,
@@ -63,7 +63,7 @@ export function AddPurchaseScreen({
       title: t('purchase.duplicateTitle'),
       message: t('purchase.duplicateMessage', {
         date: formatDate(t, payload.purchasedAt, 'date'),
-        total: formatWon(t, calculatePurchaseTotal(payload.lines)),
+        total: formatWon(t, sumAmounts(payload.lines)),
       }),
       choices: [
         { id: 'save', label: t('purchase.saveAnyway'), variant: 'primary' },

@@ -1,4 +1,4 @@
-import { groupBy, indexById, sumBy } from '../../collections';
+import { groupBy, indexById, sumAmounts } from '../../collections';
 import { TABLE_NAMES, type TableName } from '../../types/entities';
 import {
   getFullShare,
@@ -126,7 +126,7 @@ function assertValidTotals(backup: Backup): void {
   checkRows(backup, 'purchases', ({ id, total }, assertField) => {
     const lines = linesByPurchase.get(id);
     assertField(
-      lines !== undefined && total === sumBy(lines, line => line.amount),
+      lines !== undefined && total === sumAmounts(lines),
       'wrongTotal',
       'total',
     );

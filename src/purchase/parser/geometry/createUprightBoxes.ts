@@ -1,5 +1,6 @@
+import { sumBy } from '../../../collections';
 import type { Point, TextFragment } from '../../../types/receipt';
-import { calculateWeightedMedian, sumBy } from '../numbers';
+import { calculateWeightedMedian } from '../numbers';
 
 /** A fragment in a coordinate system whose x axis is the reading direction. */
 export interface TextBox {

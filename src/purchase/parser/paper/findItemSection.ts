@@ -1,10 +1,10 @@
+import { sumBy } from '../../../collections';
 import {
   GENERIC_DISCOUNT,
   PAYMENT_DEDUCTION,
   PAYMENT_DISCOUNT,
   RECEIPT_DISCOUNT,
 } from '../keywords/summaryKeywords';
-import { sumBy } from '../numbers';
 import { normalizeLabel } from '../readSummaryRow';
 import { hasConfirmedProduct, type PaperRow } from './classifyRows';
 

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../collections';
 import {
   addAlternative,
   getSignedAmount,
@@ -9,7 +10,7 @@ import {
   type SummaryRow,
 } from '../entries';
 import { LABEL_REMNANT } from '../keywords/summaryKeywords';
-import { matchesTotal, sumBy } from '../numbers';
+import { matchesTotal } from '../numbers';
 import { readSummaryRow } from '../readSummaryRow';
 import { extractLetters } from '../text/compareText';
 import { trimName } from '../text/trimName';

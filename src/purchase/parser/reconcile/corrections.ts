@@ -1,10 +1,11 @@
+import { sumBy } from '../../../collections';
 import {
   getSignedAmount,
   type Alternative,
   type AlternativeCause,
   type Entry,
 } from '../entries';
-import { ROUNDING_UNIT, sumBy } from '../numbers';
+import { ROUNDING_UNIT } from '../numbers';
 
 /** Above this count, a pair that fits the total is probably a coincidence. */
 const MAX_PAIRED_CORRECTION_COUNT = 24;

@@ -1,3 +1,4 @@
+import { sumAmounts, sumBy } from '../../../collections';
 import {
   compareLines,
   getSignedAmount,
@@ -5,14 +6,13 @@ import {
   type SummaryRole,
   type SummaryRow,
 } from '../entries';
-import { matchesTotal, ROUNDING_UNIT, sumBy } from '../numbers';
+import { matchesTotal, ROUNDING_UNIT } from '../numbers';
 import {
   findCheckoutDiscount,
   isDeduction,
   isTendered,
   listPaidRows,
   selectRows,
-  sumAmounts,
   sumItemDiscounts,
 } from './printedTotals';
 

@@ -1,3 +1,4 @@
+import { sumAmounts } from '../../../collections';
 import {
   compareLines,
   type Bill,
@@ -5,7 +6,7 @@ import {
   type SummaryRow,
 } from '../entries';
 import { CHECKOUT_DISCOUNT } from '../keywords/summaryKeywords';
-import { isValidAmount, sumBy } from '../numbers';
+import { isValidAmount } from '../numbers';
 
 const MAX_ROWS_PER_ROLE = 4;
 
@@ -20,10 +21,6 @@ export function selectRows(
 
 export function isDeduction({ role }: SummaryRow): boolean {
   return role === 'discount' || role === 'points' || role === 'refund';
-}
-
-export function sumAmounts(rows: readonly { amount: number }[]): number {
-  return sumBy(rows, row => row.amount);
 }
 
 export function sumItemDiscounts({ entries }: Bill): number {

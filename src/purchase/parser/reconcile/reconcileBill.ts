@@ -1,3 +1,4 @@
+import { sumBy } from '../../../collections';
 import {
   addAlternative,
   getSignedAmount,
@@ -5,7 +6,7 @@ import {
   type Entry,
   type SummaryRow,
 } from '../entries';
-import { isValidAmount, ROUNDING_UNIT, sumBy } from '../numbers';
+import { isValidAmount, ROUNDING_UNIT } from '../numbers';
 import { differsByOneDigit } from '../text/compareText';
 import {
   applyCorrection,

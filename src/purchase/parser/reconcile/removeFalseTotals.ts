@@ -1,10 +1,11 @@
+import { sumBy } from '../../../collections';
 import {
   getSignedAmount,
   isTotalRow,
   type Bill,
   type SummaryRow,
 } from '../entries';
-import { calculateMedian, sumBy } from '../numbers';
+import { calculateMedian } from '../numbers';
 import { isDeduction, sumItemDiscounts } from './printedTotals';
 
 /** A total below this share of the items has lost digits. */
